@@ -1,0 +1,3 @@
+export * from "./calculateDuty";
+export * from "./calculationSchemas";
+export * from "./tariffRule";

@@ -1,0 +1,2 @@
+export * from "./parseWaybill";
+export * from "./shipment";
