@@ -1,0 +1,16 @@
+import type { Environment } from "../environment";
+import { createRateClient, type RateClient } from "./rates/rateClient";
+import { createTrackingClient, type TrackingClient } from "./tracking/trackingClient";
+
+/** One client per government service; undefined when the service's URL is not configured. */
+export interface UpstreamClients {
+  rates?: RateClient;
+  tracking?: TrackingClient;
+}
+
+export function createUpstreamClients(environment: Environment): UpstreamClients {
+  return {
+    rates: createRateClient(environment),
+    tracking: createTrackingClient(environment),
+  };
+}

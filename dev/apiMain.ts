@@ -1,0 +1,3 @@
+import { startDevApi } from "./startDevApi";
+
+await startDevApi();

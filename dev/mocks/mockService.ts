@@ -1,0 +1,11 @@
+import type { FastifyInstance } from "fastify";
+
+/** The API key that every stand-in expects in the `beacukai-api-key` header. */
+export const MOCK_API_KEY = "development-api-key";
+
+/** A stand-in government service that is not listening yet. */
+export interface MockService {
+  server: FastifyInstance;
+  /** Returns the API's environment variables for a stand-in that listens at `origin`. */
+  getEnvironment: (origin: string) => Record<string, string>;
+}
