@@ -1,0 +1,79 @@
+import type { IsoInstant } from "../time/calendar";
+import type { ShipmentEvent } from "./shipment";
+
+/** An assessment, or an exemption, whose amounts are Rp 0. */
+export interface AssessedAmounts {
+  kind: "assessed";
+  at: IsoInstant;
+  duty: number;
+  taxes: number;
+  total: number;
+  vat?: number;
+  incomeTax?: number;
+  isExempt: boolean;
+  /** The total that this assessment replaces, when that one was different. */
+  previousTotal?: number;
+}
+
+export type UnknownAmountReason = "corrected" | "pending" | "refile" | "unpublished";
+
+export type Assessment =
+  | AssessedAmounts
+  | { kind: "notAssessed" }
+  | { kind: "cancelled" }
+  | { kind: "unknown"; reason: UnknownAmountReason };
+
+const ASSESSMENT_CODE = "401";
+const CANCELLATION_CODE = "407";
+const EXEMPTION_CODES = ["403", "413"];
+const UNKNOWN_REASONS_BY_CODE = new Map<string, UnknownAmountReason>([
+  ["310", "corrected"],
+  ["402", "corrected"],
+  ["501", "pending"],
+  ["502", "pending"],
+  ["503", "pending"],
+  ["914", "refile"],
+  ["915", "refile"],
+  ["921", "refile"],
+]);
+
+/** Returns what `event` says about the amount owed; undefined when it says nothing. */
+function readAssessment(event: ShipmentEvent): Assessment | undefined {
+  const { at, statusCode, dutyAssessed, taxAssessed } = event;
+  const reason = UNKNOWN_REASONS_BY_CODE.get(statusCode);
+  if (reason) return { kind: "unknown", reason };
+  if (statusCode === CANCELLATION_CODE) return { kind: "cancelled" };
+  if (EXEMPTION_CODES.includes(statusCode)) {
+    return { kind: "assessed", at, duty: 0, taxes: 0, total: 0, isExempt: true };
+  }
+  if (statusCode !== ASSESSMENT_CODE) return undefined;
+  if (dutyAssessed === undefined && taxAssessed === undefined) {
+    return { kind: "unknown", reason: "unpublished" };
+  }
+
+  const duty = dutyAssessed ?? 0;
+  const taxes = taxAssessed ?? 0;
+  return {
+    kind: "assessed",
+    at,
+    duty,
+    taxes,
+    total: duty + taxes,
+    vat: event.vatAssessed,
+    incomeTax: event.incomeTaxAssessed,
+    isExempt: false,
+  };
+}
+
+/** Returns the amount owed according to `events`, which are sorted oldest first. */
+export function getAssessment(events: ShipmentEvent[]): Assessment {
+  const assessments = events.flatMap((event) => readAssessment(event) ?? []);
+  const latestAssessment = assessments.at(-1) ?? { kind: "notAssessed" };
+  if (latestAssessment.kind !== "assessed") return latestAssessment;
+
+  const previousTotal = assessments
+    .flatMap((assessment) => (assessment.kind === "assessed" ? assessment.total : []))
+    .filter((total) => total !== latestAssessment.total)
+    .at(-1);
+  return { ...latestAssessment, previousTotal };
+}
