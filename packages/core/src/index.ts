@@ -6,6 +6,7 @@ export * from "./money/formatNumber";
 export * from "./money/parseAmount";
 export * from "./rates";
 export * from "./text/locale";
+export * from "./text/matchSearch";
 export * from "./text/normalizeText";
 export * from "./time/calendar";
 export * from "./time/formatTime";

@@ -3,6 +3,7 @@ import { problemSchema } from "@tiba/core";
 import type { FastifyInstance } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import packageManifest from "../../package.json";
+import { sendPublicJson } from "./cacheHeaders";
 
 /** The `default` response of every route schema. */
 export const problemResponse = {
@@ -19,7 +20,7 @@ export async function registerOpenApi(server: FastifyInstance): Promise<void> {
     },
     transform: jsonSchemaTransform,
   });
-  server.get("/openapi.json", { schema: { hide: true }, config: { isPublic: true } }, () =>
-    server.swagger(),
+  server.get("/openapi.json", { schema: { hide: true } }, (_request, reply) =>
+    sendPublicJson(reply, server.swagger()),
   );
 }

@@ -1,5 +1,6 @@
 import { contactConfigSchema, tariffTableSchema, travellerRuleTableSchema } from "@tiba/core";
 import type { FastifyInstance } from "fastify";
+import { sendPublicJson } from "../plugins/cacheHeaders";
 import { problemResponse } from "../plugins/openApi";
 import type { ServerOptions } from "../serverOptions";
 
@@ -32,9 +33,8 @@ export function registerConfigRoutes(
       path,
       {
         schema: { summary, response: { 200: schema, default: problemResponse } },
-        config: { isPublic: true },
       },
-      () => body,
+      (_request, reply) => sendPublicJson(reply, body),
     );
   }
 }

@@ -51,6 +51,11 @@ export async function sendUpstreamRequest({
   }
 }
 
+/** True for the service's own 404. An HTML 404 comes from a gateway and says nothing of the record. */
+export function isNotFoundResponse({ statusCode, text }: UpstreamResponse): boolean {
+  return statusCode === 404 && !text.trimStart().startsWith("<");
+}
+
 /** Throws a `ProblemError` unless `statusCode` is 2xx. */
 export function assertSuccessStatus({ serviceName, statusCode }: UpstreamResponse): void {
   if (statusCode >= 200 && statusCode < 300) return;

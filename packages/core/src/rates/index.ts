@@ -1,1 +1,2 @@
+export * from "./convertCurrency";
 export * from "./exchangeRate";

@@ -1,4 +1,10 @@
-import { rateTableSchema, type ExchangeRate, type IsoDate, type IsoInstant } from "@tiba/core";
+import {
+  getQuotedUnitCount,
+  rateTableSchema,
+  type ExchangeRate,
+  type IsoDate,
+  type IsoInstant,
+} from "@tiba/core";
 import Big from "big.js";
 import { DateTime } from "luxon";
 import { parse as parseHtml } from "node-html-parser";
@@ -18,8 +24,9 @@ function parseIndonesianDate(text: string): IsoDate {
 /** Converts a quoted figure to rupiah per one unit; undefined when `text` is not a number. */
 function parseQuote(text: string, currency: string): number | undefined {
   if (!INDONESIAN_NUMBER_PATTERN.test(text)) return undefined;
-  const quotedUnitCount = currency === "JPY" ? 100 : 1;
-  return new Big(text.replace(/[.+]/g, "").replace(",", ".")).div(quotedUnitCount).toNumber();
+  return new Big(text.replace(/[.+]/g, "").replace(",", "."))
+    .div(getQuotedUnitCount(currency))
+    .toNumber();
 }
 
 /** Reads the agency's rate page by cell text, because its class names change. */

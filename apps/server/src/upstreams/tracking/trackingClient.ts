@@ -1,7 +1,12 @@
 import type { Shipment } from "@tiba/core";
 import type { Environment } from "../../environment";
 import { ProblemError } from "../../problemError";
-import { matchJsonBody, parseJsonBody, sendUpstreamRequest } from "../upstreamHttp";
+import {
+  isNotFoundResponse,
+  matchJsonBody,
+  parseJsonBody,
+  sendUpstreamRequest,
+} from "../upstreamHttp";
 import { mapShipment } from "./mapShipment";
 import { wireRefusalSchema, wireShipmentSchema } from "./wireSchema";
 
@@ -28,7 +33,7 @@ export function createTrackingClient({
         signal,
       });
 
-      if (response.statusCode === 404) {
+      if (isNotFoundResponse(response)) {
         throw new ProblemError("shipment-not-found", "The tracking service has no such waybill");
       }
       const refusal =

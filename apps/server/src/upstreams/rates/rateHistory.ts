@@ -1,0 +1,49 @@
+import { addCalendarDays, type ExchangeRate, type IsoDate } from "@tiba/core";
+import { LRUCache } from "lru-cache";
+import type { RateClient } from "./rateClient";
+
+const PAST_WEEK_COUNT = 11;
+/** How long a history is served before its missing weeks are requested again. */
+const RETRY_INTERVAL_MS = 5 * 60_000;
+
+export interface RateHistory {
+  /** Returns the readable rates of the 11 weeks before `currentDate`. A 14-day decree repeats. */
+  getPastRates: (currentDate: IsoDate) => Promise<ExchangeRate[]>;
+}
+
+function isDateCovered([rate]: ExchangeRate[], date: IsoDate): boolean {
+  return rate?.validTo !== undefined && rate.validFrom <= date && date <= rate.validTo;
+}
+
+export function createRateHistory(
+  client: RateClient,
+  createDeadline: () => AbortSignal,
+): RateHistory {
+  // Keyed by the `validFrom` that the page returns, because one decree a year covers 14 days.
+  const tablesByValidFrom = new LRUCache<IsoDate, ExchangeRate[]>({ max: 2 * PAST_WEEK_COUNT });
+
+  async function getTable(date: IsoDate, signal: AbortSignal): Promise<ExchangeRate[]> {
+    const cachedTable = tablesByValidFrom.find((table) => isDateCovered(table, date));
+    if (cachedTable) return cachedTable;
+    const table = await client.fetchRates(signal, date);
+    tablesByValidFrom.set(table[0]?.validFrom ?? date, table);
+    return table;
+  }
+
+  async function loadPastRates(currentDate: IsoDate): Promise<ExchangeRate[]> {
+    const signal = createDeadline();
+    const results = await Promise.allSettled(
+      Array.from({ length: PAST_WEEK_COUNT }, (_, index) =>
+        getTable(addCalendarDays(currentDate, 7 * (index - PAST_WEEK_COUNT)), signal),
+      ),
+    );
+    return results.flatMap((result) => (result.status === "fulfilled" ? result.value : []));
+  }
+
+  const histories = new LRUCache<IsoDate, ExchangeRate[]>({
+    max: 2,
+    ttl: RETRY_INTERVAL_MS,
+    fetchMethod: loadPastRates,
+  });
+  return { getPastRates: (currentDate) => histories.forceFetch(currentDate) };
+}
