@@ -1,3 +1,4 @@
+import { createMockFilingServer } from "./filings/mockFilingServer";
 import { createMockRateServer } from "./rates/mockRateServer";
 import { createMockTrackingServer } from "./tracking/mockTrackingServer";
 
@@ -9,7 +10,7 @@ export interface RunningMockServices {
 
 /** Starts every stand-in on a free loopback port. */
 export async function startMockServices(): Promise<RunningMockServices> {
-  const services = [createMockRateServer(), createMockTrackingServer()];
+  const services = [createMockRateServer(), createMockTrackingServer(), createMockFilingServer()];
   const environment: Record<string, string> = {};
   for (const { server, getEnvironment } of services) {
     const origin = await server.listen({ host: "127.0.0.1", port: 0 });

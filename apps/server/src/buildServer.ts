@@ -8,6 +8,7 @@ import { registerRateLimit } from "./plugins/rateLimit";
 import { registerRequestLog } from "./plugins/requestLog";
 import { registerUpstreamDeadline } from "./plugins/upstreamDeadline";
 import { registerConfigRoutes } from "./routes/config";
+import { registerFilingRoutes } from "./routes/filings";
 import { registerHealthRoute } from "./routes/health";
 import { registerRateRoutes } from "./routes/rates";
 import { registerTrackingRoute } from "./routes/tracking";
@@ -40,5 +41,6 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   registerConfigRoutes(server, options);
   registerRateRoutes(server, options);
   registerTrackingRoute(server, options);
+  registerFilingRoutes(server, options);
   return server;
 }

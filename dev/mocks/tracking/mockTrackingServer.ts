@@ -1,16 +1,13 @@
 import Fastify from "fastify";
-import { MOCK_API_KEY, type MockService } from "../mockService";
+import { MOCK_API_KEY, requireApiKey, type MockService } from "../mockService";
 import { buildWireShipment } from "./sampleShipments";
 import { SAMPLE_WAYBILLS } from "./sampleWaybills";
 
 export function createMockTrackingServer(): MockService {
-  const server = Fastify({ forceCloseConnections: true });
+  const server = Fastify({ forceCloseConnections: true }).addHook("onRequest", requireApiKey);
 
   server.get<{ Querystring: { nomorBarang: string } }>("/barang-kiriman", (request, reply) => {
     const waybill = request.query.nomorBarang;
-    if (request.headers["beacukai-api-key"] !== MOCK_API_KEY) {
-      return reply.code(401).send({ Exception: " Unauthorized application request" });
-    }
     if (waybill === SAMPLE_WAYBILLS.timeout) return reply.hijack();
     if (waybill === SAMPLE_WAYBILLS.refusal) {
       return reply.code(422).send({ message: "Data kiriman ini sedang tidak dapat ditampilkan." });

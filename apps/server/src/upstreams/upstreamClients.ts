@@ -1,4 +1,5 @@
 import type { Environment } from "../environment";
+import { createFilingClient, type FilingClient } from "./filings/filingClient";
 import { createRateClient, type RateClient } from "./rates/rateClient";
 import { createTrackingClient, type TrackingClient } from "./tracking/trackingClient";
 
@@ -6,11 +7,13 @@ import { createTrackingClient, type TrackingClient } from "./tracking/trackingCl
 export interface UpstreamClients {
   rates?: RateClient;
   tracking?: TrackingClient;
+  filings?: FilingClient;
 }
 
 export function createUpstreamClients(environment: Environment): UpstreamClients {
   return {
     rates: createRateClient(environment),
     tracking: createTrackingClient(environment),
+    filings: createFilingClient(environment),
   };
 }

@@ -30,6 +30,11 @@ export class UpstreamFormatError extends ProblemError {
   }
 }
 
+/** Appends `path` to `baseUrl`, keeping any path that `baseUrl` has. */
+export function joinUrl(baseUrl: string, path: string): URL {
+  return new URL(baseUrl.replace(/\/$/, "") + path);
+}
+
 /** Resolves with any complete HTTP response; throws a `ProblemError` on a transport failure. */
 export async function sendUpstreamRequest({
   serviceName,

@@ -8,37 +8,31 @@ export interface ParcelValues {
   rupiahPerUsd: number;
 }
 
-/** Levies on an item's own value, in the input currency, before freight and insurance. */
-export interface ItemLevies {
-  isExempt: boolean;
-  dutyRate: number;
-  vatRate: number;
-  incomeTaxRate: number;
-  duty: Big;
-  taxBase: Big;
-  vat: Big;
-  incomeTax: Big;
+type LevyRates = Pick<TariffRule, "dutyRate" | "vatRate" | "incomeTaxRate">;
+type Levies = Record<"duty" | "taxBase" | "vat" | "incomeTax", Big>;
+
+/** Returns the unrounded levies on `value`, in its currency. */
+export function applyLevyRates(
+  value: Big,
+  { dutyRate, vatRate, incomeTaxRate }: LevyRates,
+): Levies {
+  const duty = value.times(dutyRate);
+  const taxBase = value.plus(duty);
+  return { duty, taxBase, vat: taxBase.times(vatRate), incomeTax: taxBase.times(incomeTaxRate) };
 }
 
+/** Returns the rates that apply to an item, and the levies on its `value` without freight. */
 export function calculateItemLevies(
   value: Big,
   rule: TariffRule,
   parcel: ParcelValues,
-): ItemLevies {
+): LevyRates & Levies & { isExempt: boolean } {
   const threshold = new Big(rule.exemptionThresholdUsd).times(parcel.rupiahPerUsd);
   const isExempt = parcel[rule.thresholdBasis ?? "customsValue"].lte(threshold);
-  const dutyRate = isExempt ? 0 : rule.dutyRate;
-  const incomeTaxRate = isExempt && rule.isIncomeTaxExemptBelowThreshold ? 0 : rule.incomeTaxRate;
-  const duty = value.times(dutyRate);
-  const taxBase = value.plus(duty);
-  return {
-    isExempt,
-    dutyRate,
+  const appliedRates = {
+    dutyRate: isExempt ? 0 : rule.dutyRate,
     vatRate: rule.vatRate,
-    incomeTaxRate,
-    duty,
-    taxBase,
-    vat: taxBase.times(rule.vatRate),
-    incomeTax: taxBase.times(incomeTaxRate),
+    incomeTaxRate: isExempt && rule.isIncomeTaxExemptBelowThreshold ? 0 : rule.incomeTaxRate,
   };
+  return { isExempt, ...appliedRates, ...applyLevyRates(value, appliedRates) };
 }
