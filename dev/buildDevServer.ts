@@ -12,10 +12,11 @@ import { startMockServices } from "./mocks/startMockServices";
  * Starts the stand-ins and builds the production API with its real clients pointed at them.
  * Closing the returned server also stops the stand-ins.
  */
-export async function buildDevServer(
-  overrides: Partial<ServerOptions> = {},
-): Promise<FastifyInstance> {
-  const mockServices = await startMockServices();
+export async function buildDevServer({
+  documentCount,
+  ...overrides
+}: Partial<ServerOptions> & { documentCount?: number } = {}): Promise<FastifyInstance> {
+  const mockServices = await startMockServices(documentCount);
   const environment = parseEnvironment({ TRUST_PROXY: "false", ...mockServices.environment });
   const remoteConfig = await loadRemoteConfig(environment.CONFIG_DIRECTORY);
 

@@ -1,4 +1,5 @@
 import { createMockFilingServer } from "./filings/mockFilingServer";
+import { createMockPortalServer } from "./portal/mockPortalServer";
 import { createMockRateServer } from "./rates/mockRateServer";
 import { createMockTrackingServer } from "./tracking/mockTrackingServer";
 
@@ -8,9 +9,14 @@ export interface RunningMockServices {
   close: () => Promise<void>;
 }
 
-/** Starts every stand-in on a free loopback port. */
-export async function startMockServices(): Promise<RunningMockServices> {
-  const services = [createMockRateServer(), createMockTrackingServer(), createMockFilingServer()];
+/** Starts every stand-in on a free loopback port. `documentCount` sizes the portal's list. */
+export async function startMockServices(documentCount?: number): Promise<RunningMockServices> {
+  const services = [
+    createMockRateServer(),
+    createMockTrackingServer(),
+    createMockFilingServer(),
+    createMockPortalServer(documentCount),
+  ];
   const environment: Record<string, string> = {};
   for (const { server, getEnvironment } of services) {
     const origin = await server.listen({ host: "127.0.0.1", port: 0 });

@@ -7,7 +7,9 @@ import { registerProblemHandlers, sendProblem } from "./plugins/problemHandlers"
 import { registerRateLimit } from "./plugins/rateLimit";
 import { registerRequestLog } from "./plugins/requestLog";
 import { registerUpstreamDeadline } from "./plugins/upstreamDeadline";
+import { registerAuthRoute } from "./routes/auth";
 import { registerConfigRoutes } from "./routes/config";
+import { registerDocumentRoutes } from "./routes/documents";
 import { registerFilingRoutes } from "./routes/filings";
 import { registerHealthRoute } from "./routes/health";
 import { registerRateRoutes } from "./routes/rates";
@@ -42,5 +44,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   registerRateRoutes(server, options);
   registerTrackingRoute(server, options);
   registerFilingRoutes(server, options);
+  registerAuthRoute(server, options);
+  registerDocumentRoutes(server, options);
   return server;
 }

@@ -1,5 +1,6 @@
 import type { Environment } from "../environment";
 import { createFilingClient, type FilingClient } from "./filings/filingClient";
+import { createPortalClient, type PortalClient } from "./portal/portalClient";
 import { createRateClient, type RateClient } from "./rates/rateClient";
 import { createTrackingClient, type TrackingClient } from "./tracking/trackingClient";
 
@@ -8,6 +9,7 @@ export interface UpstreamClients {
   rates?: RateClient;
   tracking?: TrackingClient;
   filings?: FilingClient;
+  portal?: PortalClient;
 }
 
 export function createUpstreamClients(environment: Environment): UpstreamClients {
@@ -15,5 +17,6 @@ export function createUpstreamClients(environment: Environment): UpstreamClients
     rates: createRateClient(environment),
     tracking: createTrackingClient(environment),
     filings: createFilingClient(environment),
+    portal: createPortalClient(environment),
   };
 }

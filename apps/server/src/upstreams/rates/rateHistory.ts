@@ -1,8 +1,10 @@
 import { addCalendarDays, type ExchangeRate, type IsoDate } from "@tiba/core";
 import { LRUCache } from "lru-cache";
+import pLimit from "p-limit";
 import type { RateClient } from "./rateClient";
 
 const PAST_WEEK_COUNT = 11;
+const PAGE_CONCURRENCY = 4;
 /** How long a history is served before its missing weeks are requested again. */
 const RETRY_INTERVAL_MS = 5 * 60_000;
 
@@ -32,9 +34,14 @@ export function createRateHistory(
 
   async function loadPastRates(currentDate: IsoDate): Promise<ExchangeRate[]> {
     const signal = createDeadline();
+    const limitConcurrency = pLimit(PAGE_CONCURRENCY);
     const results = await Promise.allSettled(
       Array.from({ length: PAST_WEEK_COUNT }, (_, index) =>
-        getTable(addCalendarDays(currentDate, 7 * (index - PAST_WEEK_COUNT)), signal),
+        limitConcurrency(
+          getTable,
+          addCalendarDays(currentDate, 7 * (index - PAST_WEEK_COUNT)),
+          signal,
+        ),
       ),
     );
     return results.flatMap((result) => (result.status === "fulfilled" ? result.value : []));

@@ -1,0 +1,3 @@
+export * from "./checkPaymentRequest";
+export * from "./compareAssessment";
+export * from "./objectionDeadline";

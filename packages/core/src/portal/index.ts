@@ -1,0 +1,2 @@
+export * from "./documentSubmission";
+export * from "./portalSession";
