@@ -3,6 +3,7 @@ export * from "./assessment";
 export * from "./contact";
 export * from "./duty";
 export * from "./filings";
+export * from "./money/amountField";
 export * from "./money/formatNumber";
 export * from "./money/parseAmount";
 export * from "./portal";

@@ -7,7 +7,7 @@ import {
   type AssessmentCause,
 } from "./alternatives";
 
-export type { AssessmentCause };
+export type { AssessedFigures, AssessmentCause };
 
 /** Returns the first possible cause whose variation of `input` reproduces `assessed`. */
 export function compareAssessment(

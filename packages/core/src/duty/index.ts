@@ -1,4 +1,5 @@
 export * from "./calculateDuty";
+export * from "./calculation";
 export * from "./calculationSchemas";
 export * from "./defaultInsurance";
 export * from "./searchCategories";

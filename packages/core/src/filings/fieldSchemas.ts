@@ -5,7 +5,8 @@ import { normalizeImei, parseImei } from "./parseImei";
 
 export const MAX_TEXT_FIELD_LENGTH = 100;
 
-function normalizeIdentifier(text: string): string {
+/** Normalizes a passport or flight number. */
+export function normalizeIdentifier(text: string): string {
   return normalizeTypedText(text).replace(/[ -]/g, "").toUpperCase();
 }
 

@@ -36,3 +36,14 @@ export function addCalendarDays(date: IsoDate, dayCount: number): IsoDate {
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
   return toJakartaTime(endDate).diff(toJakartaTime(startDate), "days").days;
 }
+
+/** Returns `entries` with the latest `getTime` first. The times must share one format and offset. */
+export function sortByNewest<Entry>(
+  entries: Iterable<Entry>,
+  getTime: (entry: Entry) => IsoDate | IsoInstant,
+): Entry[] {
+  return [...entries].sort(
+    (first, second) =>
+      Number(getTime(first) < getTime(second)) - Number(getTime(first) > getTime(second)),
+  );
+}

@@ -8,8 +8,8 @@ export interface AssessedAmounts {
   duty: number;
   taxes: number;
   total: number;
-  vat?: number;
-  incomeTax?: number;
+  /** Present when the service itemises `taxes`. */
+  taxParts?: { vat: number; incomeTax: number; otherTaxes: number };
   isExempt: boolean;
   /** The total that this assessment replaces, when that one was different. */
   previousTotal?: number;
@@ -53,14 +53,15 @@ function readAssessment(event: ShipmentEvent): Assessment | undefined {
 
   const duty = dutyAssessed ?? 0;
   const taxes = taxAssessed ?? 0;
+  const { vatAssessed: vat, incomeTaxAssessed: incomeTax = 0 } = event;
   return {
     kind: "assessed",
     at,
     duty,
     taxes,
     total: duty + taxes,
-    vat: event.vatAssessed,
-    incomeTax: event.incomeTaxAssessed,
+    taxParts:
+      vat === undefined ? undefined : { vat, incomeTax, otherTaxes: taxes - (vat + incomeTax) },
     isExempt: false,
   };
 }
@@ -76,4 +77,24 @@ export function getAssessment(events: ShipmentEvent[]): Assessment {
     .filter((total) => total !== latestAssessment.total)
     .at(-1);
   return { ...latestAssessment, previousTotal };
+}
+
+export type AssessedLevy = [
+  name: "duty" | "vat" | "incomeTax" | "otherTaxes" | "taxes",
+  amount: number,
+];
+
+/** Returns the components of `assessment` in as much detail as the service gives. */
+export function listAssessedLevies({ duty, taxes, taxParts }: AssessedAmounts): AssessedLevy[] {
+  if (!taxParts)
+    return [
+      ["duty", duty],
+      ["taxes", taxes],
+    ];
+  const levies: AssessedLevy[] = [
+    ["duty", duty],
+    ["vat", taxParts.vat],
+    ["incomeTax", taxParts.incomeTax],
+  ];
+  return taxParts.otherTaxes > 0 ? [...levies, ["otherTaxes", taxParts.otherTaxes]] : levies;
 }
