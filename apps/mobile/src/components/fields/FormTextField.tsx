@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { useController, useFormContext } from "react-hook-form";
+import { useI18n } from "../../i18n";
+import { translateFieldError } from "../../i18n/fieldErrors";
+import { TextField, type TextFieldProps } from "./TextField";
+
+export interface FormTextFieldProps extends TextFieldProps {
+  /** Path of the field in the enclosing `FormProvider`. */
+  name: string;
+  /** Path of the field that the return key focuses. */
+  nextName?: string;
+  /** Rewrites the text after each edit. */
+  formatText?: (text: string) => string;
+  /** Returns a message for an error `code` that depends on the typed `text`. */
+  describeError?: (code: string, text: string) => string | undefined;
+}
+
+export function FormTextField({
+  name,
+  nextName,
+  formatText,
+  describeError,
+  ...fieldProps
+}: FormTextFieldProps): ReactElement {
+  const { t } = useI18n();
+  const { setFocus } = useFormContext();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController<Record<string, string>>({ name });
+  const errorCode = fieldState.error?.message;
+  const returnKeyProps: Partial<TextFieldProps> = nextName
+    ? { returnKeyType: "next", submitBehavior: "submit", onSubmitEditing: () => setFocus(nextName) }
+    : { returnKeyType: "done" };
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      error={errorCode && (describeError?.(errorCode, value) ?? translateFieldError(errorCode, t))}
+      onChangeText={(text) => onChange(formatText?.(text) ?? text)}
+      onBlur={onBlur}
+      {...returnKeyProps}
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from "react";
+import { FlatList, StyleSheet, type FlatListProps } from "react-native";
+import { SPACING } from "../../theme";
+import { Column } from "./Flex";
+import { useScrollProps, type RefreshableProps } from "./useScrollProps";
+
+interface ListBodyProps<Item> extends Omit<FlatListProps<Item>, "onRefresh">, RefreshableProps {
+  /** Content above the rows, which scrolls with them. */
+  header: ReactNode;
+}
+
+/** A screen body that is a virtualised list. */
+export function ListBody<Item>({
+  header,
+  onRefresh,
+  ...listProps
+}: ListBodyProps<Item>): ReactElement {
+  return (
+    <FlatList
+      initialNumToRender={8}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={
+        <Column gap="md" style={styles.header}>
+          {header}
+        </Column>
+      }
+      {...useScrollProps(onRefresh)}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: SPACING.md } });

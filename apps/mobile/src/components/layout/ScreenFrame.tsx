@@ -1,0 +1,60 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import {
+  createContext,
+  use,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import { View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createThemedStyles, SPACING } from "../../theme";
+import { Row } from "./Flex";
+
+/** Height of the footer, which rides on the keyboard and so covers the end of the body. */
+export const FooterHeightContext = createContext(0);
+
+export interface ScreenFrameProps extends PropsWithChildren {
+  /** The screen's main buttons, which stay above the home indicator and the keyboard. */
+  footer?: ReactNode;
+}
+
+/** Owns the bottom inset and the footer of every screen. */
+export function ScreenFrame({ footer, children }: ScreenFrameProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const isInTab = tabBarHeight !== undefined;
+  const paddingBottom = isInTab ? 0 : insets.bottom;
+
+  return (
+    <View style={[styles.screen, !footer && { paddingBottom }]}>
+      <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: tabBarHeight ?? insets.bottom }}
+          style={[isInTab ? styles.tabFooter : styles.stackFooter, { paddingBottom }]}
+        >
+          <Row
+            isWrapping
+            gap="md"
+            style={styles.buttons}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </Row>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  tabFooter: { backgroundColor: colors.background },
+  stackFooter: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.border },
+  buttons: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+}));

@@ -1,0 +1,57 @@
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SPACING, useTheme } from "../../theme";
+import { DetailText, ThemedText } from "../content/ThemedText";
+import { Column } from "./Flex";
+import { ScreenFrame, type ScreenFrameProps } from "./ScreenFrame";
+
+interface TabScreenLayoutProps extends ScreenFrameProps {
+  title: string;
+  subtitle: string;
+  leading?: ReactNode;
+  action?: ReactNode;
+}
+
+/** The root screen of a tab: a large title on a tinted gradient. */
+export function TabScreen({
+  title,
+  subtitle,
+  leading,
+  action,
+  footer,
+  children,
+}: TabScreenLayoutProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <ScreenFrame footer={footer}>
+      <LinearGradient
+        colors={[colors.headerTint, colors.background]}
+        style={[styles.header, { paddingTop: insets.top + SPACING.lg }]}
+      >
+        {leading}
+        <Column isFlexible>
+          <ThemedText role="heading" variant="title">
+            {title}
+          </ThemedText>
+          <DetailText maxFontSizeMultiplier={1.4}>{subtitle}</DetailText>
+        </Column>
+        {action}
+      </LinearGradient>
+      {children}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    paddingLeft: SPACING.xl,
+    paddingRight: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
+});
