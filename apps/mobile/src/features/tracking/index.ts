@@ -1,0 +1,10 @@
+export { fetchShipment } from "./api";
+export type { EstimateLineProps } from "./components/AssessmentCard";
+export { EvidenceChecklist } from "./components/EvidenceChecklist";
+export { ParcelRow } from "./components/ParcelRow";
+export { WaybillField } from "./components/WaybillField";
+export { useAutomaticParcelRefresh } from "./hooks/useAutomaticParcelRefresh";
+export { useWaybillEntry } from "./hooks/useWaybillEntry";
+export { parcelStore, useSortedParcels, type SavedParcel } from "./savedParcels";
+export { TrackingResultScreen } from "./screens/TrackingResultScreen";
+export { TrackParcelScreen } from "./screens/TrackParcelScreen";
