@@ -1,0 +1,13 @@
+export { DeviceFields } from "./components/DeviceFields";
+export { FilingCard } from "./components/FilingCard";
+export { FilingDetail } from "./components/FilingDetail";
+export { FilingTicket, PassportRow } from "./components/FilingTicket";
+export { PassportField } from "./components/PassportField";
+export { SubmissionErrorNotice } from "./components/SubmissionErrorNotice";
+export * from "./deviceForm";
+export { createFilingService } from "./filingService";
+export type { StoredFiling } from "./filingStore";
+export { describeArrival, formatTypedMoney, getDisplayState } from "./filingPresentation";
+export { useDraftAutosave } from "./hooks/useDraftAutosave";
+export { useFilingSubmission } from "./hooks/useFilingSubmission";
+export { travellerRuleResource, useTravellerDuty, useTravellerRule } from "./travellerRules";
