@@ -1,0 +1,2 @@
+export { contactResource, openContactChannel, usePhoneChannel } from "./contactChannels";
+export { ContactScreen } from "./ContactScreen";

@@ -1,0 +1,2 @@
+export { DocumentDetailScreen } from "./screens/DocumentDetailScreen";
+export { DocumentListScreen } from "./screens/DocumentListScreen";
