@@ -12,6 +12,7 @@ const USER_INFO_PATH = "/nle-oauth/v1/user/user-info-by-email";
 
 export function createMockPortalServer(documentCount = 48): MockService {
   const server = Fastify({ forceCloseConnections: true }).addHook("onRequest", requireApiKey);
+  const statusRows = buildStatusRows(documentCount);
   const expiryMsByAuthorization = new Map<string | undefined, number>();
 
   async function requireToken(request: FastifyRequest, reply: FastifyReply): Promise<void> {
@@ -52,7 +53,7 @@ export function createMockPortalServer(documentCount = 48): MockService {
       if (query.idPerusahaan !== TAX_NUMBER)
         return { status: "Failed", message: "Data Perusahaan Tidak Sesuai" };
       if (documentCount === 0) return { status: "Failed", message: "Data Tidak Ditemukan" };
-      return { status: "Success", message: "Data Ditemukan", ...buildStatusRows(documentCount) };
+      return { status: "Success", message: "Data Ditemukan", ...statusRows };
     },
   );
 

@@ -1,0 +1,27 @@
+// Rendered at 108 px from the 1x1 set of flag-icons 7.10.0; see LICENSE.
+export { default as AUD } from "./au.png";
+export { default as BND } from "./bn.png";
+export { default as CAD } from "./ca.png";
+export { default as CHF } from "./ch.png";
+export { default as CNY } from "./cn.png";
+export { default as DKK } from "./dk.png";
+export { default as EUR } from "./eu.png";
+export { default as GBP } from "./gb.png";
+export { default as HKD } from "./hk.png";
+export { default as IDR } from "./id.png";
+export { default as INR } from "./in.png";
+export { default as JPY } from "./jp.png";
+export { default as KRW } from "./kr.png";
+export { default as KWD } from "./kw.png";
+export { default as LKR } from "./lk.png";
+export { default as MMK } from "./mm.png";
+export { default as MYR } from "./my.png";
+export { default as NOK } from "./no.png";
+export { default as NZD } from "./nz.png";
+export { default as PHP } from "./ph.png";
+export { default as PKR } from "./pk.png";
+export { default as SAR } from "./sa.png";
+export { default as SEK } from "./se.png";
+export { default as SGD } from "./sg.png";
+export { default as THB } from "./th.png";
+export { default as USD } from "./us.png";
