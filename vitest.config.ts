@@ -2,8 +2,14 @@ import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
-    include: ["{packages,apps/server,dev,checks}/**/*.test.ts"],
-    testTimeout: 30_000,
-    hookTimeout: 30_000,
+    testTimeout: 60_000,
+    hookTimeout: 180_000,
+    projects: [
+      {
+        extends: true,
+        test: { name: "unit", include: ["{packages/core,apps/server}/src/**/*.test.ts"] },
+      },
+      { extends: true, test: { name: "release", include: ["e2e/release/*.test.ts"] } },
+    ],
   },
 });

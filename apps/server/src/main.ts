@@ -18,6 +18,8 @@ const server = await buildServer({
 
 closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err }) => {
   if (err) server.log.fatal({ err }, "Uncaught error");
+  // A connection that is busy now would otherwise stay open after its response and delay the exit.
+  server.server.keepAliveTimeout = 1;
   await server.close();
 });
 
