@@ -1,0 +1,31 @@
+import { captureScreen } from "../support/captureScreen";
+import { stubProblem, test } from "../support/fixtures";
+import { submitSignIn } from "../support/userActions";
+
+test("sign in and documents", async ({ app, page }) => {
+  await app.launchApp();
+  await app.pressButton("documents.title");
+  await captureScreen(app, "sign-in");
+  await submitSignIn(app, "wrong-password");
+  await app.waitForText("errors.refused.title");
+  await captureScreen(app, "sign-in-refused");
+  await submitSignIn(app);
+  await app.getRow("000218").waitFor();
+  await captureScreen(app, "documents-list");
+  await app.getRow("–").click();
+  await captureScreen(app, "documents-date-range");
+  await app.pressButton("common.close");
+  await app.fillFields({ "documents.search": "999999" });
+  await captureScreen(app, "documents-no-match");
+  await app.pressButton("common.clear");
+  await app.setOffline(true);
+  await captureScreen(app, "documents-offline");
+  await app.setOffline(false);
+  await app.getRow("000218").click();
+  await app.getButton("common.refresh").click({ trial: true });
+  await captureScreen(app, "documents-detail");
+  await stubProblem(page, "/documents/*", "unauthorized");
+  await app.pressButton("common.refresh");
+  await app.waitForText("auth.expired.title");
+  await captureScreen(app, "sign-in-expired");
+});
