@@ -1,7 +1,7 @@
+import etag from "@fastify/etag";
 import helmet from "@fastify/helmet";
 import Fastify, { LogController, type FastifyInstance } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
-import { registerCacheHeaders } from "./plugins/cacheHeaders";
 import { registerOpenApi } from "./plugins/openApi";
 import { registerProblemHandlers, sendProblem } from "./plugins/problemHandlers";
 import { registerRateLimit } from "./plugins/rateLimit";
@@ -12,11 +12,38 @@ import { registerConfigRoutes } from "./routes/config";
 import { registerDocumentRoutes } from "./routes/documents";
 import { registerFilingRoutes } from "./routes/filings";
 import { registerHealthRoute } from "./routes/health";
+import { registerOpenApiRoute } from "./routes/openApiDocument";
 import { registerRateRoutes } from "./routes/rates";
 import { registerTrackingRoute } from "./routes/tracking";
 import type { ServerOptions } from "./serverOptions";
 
 const MAX_BODY_BYTES = 64 * 1024;
+
+/** Responses that are the same for every client, served from memory and cacheable by a CDN. */
+async function registerPublicRoutes(scope: FastifyInstance, options: ServerOptions): Promise<void> {
+  await scope.register(etag);
+  registerConfigRoutes(scope, options);
+  registerRateRoutes(scope, options);
+  registerOpenApiRoute(scope);
+}
+
+/** The routes with personal data, and the health check, which no cache may answer either. */
+async function registerUncachedRoutes(
+  scope: FastifyInstance,
+  options: ServerOptions,
+): Promise<void> {
+  await scope.register(helmet);
+  scope.addHook(
+    "onRequest",
+    async (_request, reply) => void reply.header("cache-control", "no-store"),
+  );
+  registerRequestLog(scope);
+  registerHealthRoute(scope);
+  registerTrackingRoute(scope, options);
+  registerFilingRoutes(scope, options);
+  registerAuthRoute(scope, options);
+  registerDocumentRoutes(scope, options);
+}
 
 /** Builds the API without listening. */
 export async function buildServer(options: ServerOptions): Promise<FastifyInstance> {
@@ -31,20 +58,11 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
 
-  registerRequestLog(server);
   registerProblemHandlers(server);
   registerUpstreamDeadline(server, options.upstreamTimeoutMs);
-  await server.register(helmet);
-  await registerCacheHeaders(server);
   await registerRateLimit(server, options.rateLimitPerMinute);
   await registerOpenApi(server);
-
-  registerHealthRoute(server);
-  registerConfigRoutes(server, options);
-  registerRateRoutes(server, options);
-  registerTrackingRoute(server, options);
-  registerFilingRoutes(server, options);
-  registerAuthRoute(server, options);
-  registerDocumentRoutes(server, options);
+  await server.register(registerPublicRoutes, options);
+  await server.register(registerUncachedRoutes, options);
   return server;
 }

@@ -3,7 +3,6 @@ import { problemSchema } from "@tiba/core";
 import type { FastifyInstance } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import packageManifest from "../../package.json";
-import { sendPublicJson } from "./cacheHeaders";
 
 /** The `default` response of every route schema. */
 export const problemResponse = {
@@ -20,7 +19,4 @@ export async function registerOpenApi(server: FastifyInstance): Promise<void> {
     },
     transform: jsonSchemaTransform,
   });
-  server.get("/openapi.json", { schema: { hide: true } }, (_request, reply) =>
-    sendPublicJson(reply, server.swagger()),
-  );
 }

@@ -10,5 +10,14 @@ export async function registerRateLimit(
   server.addHook("onRoute", (route) => {
     route.config = { rateLimit: {}, ...route.config };
   });
-  await server.register(rateLimit, { max: requestsPerMinute, timeWindow: 60_000 });
+  await server.register(rateLimit, {
+    max: requestsPerMinute,
+    timeWindow: 60_000,
+    // A CDN would serve one client's counters to every other client.
+    addHeadersOnExceeding: {
+      "x-ratelimit-limit": false,
+      "x-ratelimit-remaining": false,
+      "x-ratelimit-reset": false,
+    },
+  });
 }

@@ -40,7 +40,7 @@ export function registerAuthRoute(server: FastifyInstance, { upstreams }: Server
         );
       }
       const portalClient = requireUpstream(upstreams.portal, "PORTAL_URL");
-      return portalClient.createSession(request.body, server.createUpstreamDeadline());
+      return server.runWithDeadline((signal) => portalClient.createSession(request.body, signal));
     },
   );
 }

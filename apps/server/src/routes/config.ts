@@ -1,6 +1,6 @@
 import { contactConfigSchema, tariffTableSchema, travellerRuleTableSchema } from "@tiba/core";
 import type { FastifyInstance } from "fastify";
-import { sendPublicJson } from "../plugins/cacheHeaders";
+import { sendPublicJson } from "../publicResponse";
 import { problemResponse } from "../plugins/openApi";
 import type { ServerOptions } from "../serverOptions";
 

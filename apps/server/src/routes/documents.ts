@@ -44,10 +44,8 @@ export function registerDocumentRoutes(
       },
     },
     (request) =>
-      getClient().listDocuments(
-        readAccessToken(request),
-        request.query,
-        server.createUpstreamDeadline(),
+      server.runWithDeadline((signal) =>
+        getClient().listDocuments(readAccessToken(request), request.query, signal),
       ),
   );
 
@@ -62,10 +60,8 @@ export function registerDocumentRoutes(
       },
     },
     (request) =>
-      getClient().fetchDocument(
-        readAccessToken(request),
-        request.params.number,
-        server.createUpstreamDeadline(),
+      server.runWithDeadline((signal) =>
+        getClient().fetchDocument(readAccessToken(request), request.params.number, signal),
       ),
   );
 }

@@ -59,7 +59,8 @@ export function registerFilingRoutes(
     typedServer.post(
       path,
       { schema: { summary: `Submit ${recordName}; idempotent by id`, body: bodySchema, response } },
-      (request) => getClient().submitRecord(path, request.body, server.createUpstreamDeadline()),
+      (request) =>
+        server.runWithDeadline((signal) => getClient().submitRecord(path, request.body, signal)),
     );
     typedServer.get(
       `${path}/:id`,
@@ -71,7 +72,9 @@ export function registerFilingRoutes(
         },
       },
       (request) =>
-        getClient().fetchResult(path, request.params.id, server.createUpstreamDeadline()),
+        server.runWithDeadline((signal) =>
+          getClient().fetchResult(path, request.params.id, signal),
+        ),
     );
   }
 }

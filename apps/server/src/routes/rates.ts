@@ -2,7 +2,7 @@ import { currencyCodeSchema, getJakartaDate, rateTableSchema } from "@tiba/core"
 import type { FastifyInstance } from "fastify";
 import type { ZodTypeProvider } from "fastify-type-provider-zod";
 import { z } from "zod";
-import { sendPublicJson } from "../plugins/cacheHeaders";
+import { sendPublicJson } from "../publicResponse";
 import { problemResponse } from "../plugins/openApi";
 import { ProblemError } from "../problemError";
 import type { ServerOptions } from "../serverOptions";
@@ -12,8 +12,8 @@ import { requireUpstream } from "../upstreams/requireUpstream";
 
 export function registerRateRoutes(server: FastifyInstance, { upstreams }: ServerOptions): void {
   const rateService = upstreams.rates && {
-    ...createRateCache(upstreams.rates, server.createUpstreamDeadline, server.log),
-    ...createRateHistory(upstreams.rates, server.createUpstreamDeadline),
+    ...createRateCache(upstreams.rates, server.runWithDeadline, server.log),
+    ...createRateHistory(upstreams.rates, server.runWithDeadline),
   };
   const response = { 200: rateTableSchema, default: problemResponse };
 

@@ -26,7 +26,9 @@ export function registerTrackingRoute(server: FastifyInstance, { upstreams }: Se
         );
       }
       const trackingClient = requireUpstream(upstreams.tracking, "TRACKING_URL");
-      return trackingClient.fetchShipment(waybill.value, server.createUpstreamDeadline());
+      return server.runWithDeadline((signal) =>
+        trackingClient.fetchShipment(waybill.value, signal),
+      );
     },
   );
 }

@@ -10,7 +10,7 @@ export const isoDateSchema = z.iso.date();
 export const isoInstantSchema = z.iso.datetime({ offset: true });
 
 /** Asia/Jakarta (WIB). It has no daylight saving, and a fixed offset needs no `Intl` zone data. */
-export const JAKARTA_ZONE = "UTC+7";
+const JAKARTA_ZONE = "UTC+7";
 
 /** Parses an `IsoInstant`, or an `IsoDate` as its midnight, in the Jakarta zone. */
 export function toJakartaTime(value: IsoDate | IsoInstant): DateTime {

@@ -1,17 +1,23 @@
-import { JAKARTA_ZONE } from "@tiba/core";
-import { DateTime } from "luxon";
+import { isoInstantSchema } from "@tiba/core";
 import { z } from "zod";
 
 const textSchema = z.string().trim();
 const codeSchema = z.union([textSchema, z.number().transform(String)]);
 
+const ZONELESS_TIME_PATTERN = /^(\d{4}-\d{2}-\d{2})(?:[ T]([\d:.]+))?$/;
+
 /** Reads "2027-01-06 13:13:00.03" or "06-01-2027 13:13:00" as WIB and returns a UTC instant. */
 const timeSchema = textSchema
-  .transform((text) => {
-    const isoText = text.replace(/^(\d{2})-(\d{2})-(\d{4})/, "$3-$2-$1").replace(" ", "T");
-    return DateTime.fromISO(isoText, { zone: JAKARTA_ZONE }).toUTC().toISO();
-  })
-  .pipe(z.string());
+  .overwrite((text) =>
+    text
+      .replace(/^(\d{2})-(\d{2})-(\d{4})/, "$3-$2-$1")
+      .replace(
+        ZONELESS_TIME_PATTERN,
+        (_match, date: string, time = "00:00:00") => `${date}T${time}+07:00`,
+      ),
+  )
+  .pipe(isoInstantSchema)
+  .transform((instant) => new Date(instant).toISOString());
 
 /** A message is a string or an object of strings. */
 const messageSchema = z.union([

@@ -1,5 +1,6 @@
 import { selectLatestRates, toJakartaTime, type ExchangeRate } from "@tiba/core";
 import type { FastifyBaseLogger } from "fastify";
+import type { DeadlineRunner } from "../../plugins/upstreamDeadline";
 import type { RateClient } from "./rateClient";
 
 const MAX_TTL_MS = 60 * 60_000;
@@ -19,7 +20,7 @@ function getTtlMs(rates: ExchangeRate[]): number {
 /** Concurrent requests share one upstream call. After a failure the last good table is served. */
 export function createRateCache(
   client: RateClient,
-  createDeadline: () => AbortSignal,
+  runWithDeadline: DeadlineRunner,
   logger: FastifyBaseLogger,
 ): RateCache {
   let cachedRates: ExchangeRate[] | undefined;
@@ -28,7 +29,7 @@ export function createRateCache(
 
   async function refreshRates(): Promise<ExchangeRate[]> {
     try {
-      cachedRates = selectLatestRates(cachedRates, await client.fetchRates(createDeadline()));
+      cachedRates = selectLatestRates(cachedRates, await runWithDeadline(client.fetchRates));
       expiresAtMs = Date.now() + getTtlMs(cachedRates);
     } catch (error) {
       if (!cachedRates) throw error;

@@ -1,6 +1,7 @@
 import { addCalendarDays, type ExchangeRate, type IsoDate } from "@tiba/core";
 import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
+import type { DeadlineRunner } from "../../plugins/upstreamDeadline";
 import type { RateClient } from "./rateClient";
 
 const PAST_WEEK_COUNT = 11;
@@ -19,7 +20,7 @@ function isDateCovered([rate]: ExchangeRate[], date: IsoDate): boolean {
 
 export function createRateHistory(
   client: RateClient,
-  createDeadline: () => AbortSignal,
+  runWithDeadline: DeadlineRunner,
 ): RateHistory {
   // Keyed by the `validFrom` that the page returns, because one decree a year covers 14 days.
   const tablesByValidFrom = new LRUCache<IsoDate, ExchangeRate[]>({ max: 2 * PAST_WEEK_COUNT });
@@ -32,8 +33,7 @@ export function createRateHistory(
     return table;
   }
 
-  async function loadPastRates(currentDate: IsoDate): Promise<ExchangeRate[]> {
-    const signal = createDeadline();
+  async function loadPastRates(currentDate: IsoDate, signal: AbortSignal): Promise<ExchangeRate[]> {
     const limitConcurrency = pLimit(PAGE_CONCURRENCY);
     const results = await Promise.allSettled(
       Array.from({ length: PAST_WEEK_COUNT }, (_, index) =>
@@ -50,7 +50,7 @@ export function createRateHistory(
   const histories = new LRUCache<IsoDate, ExchangeRate[]>({
     max: 2,
     ttl: RETRY_INTERVAL_MS,
-    fetchMethod: loadPastRates,
+    fetchMethod: (currentDate) => runWithDeadline((signal) => loadPastRates(currentDate, signal)),
   });
   return { getPastRates: (currentDate) => histories.forceFetch(currentDate) };
 }
