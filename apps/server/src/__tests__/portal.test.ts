@@ -117,6 +117,19 @@ describe("GET /documents", () => {
     ]);
   });
 
+  it.each([
+    { waktuRespon: "2027-01-05 10:00:00", keterangan: "Nota penolakan" },
+    { waktuRespon: "2027-01-05 11:00:00", keterangan: null },
+    { waktuRespon: null, keterangan: "Nota penolakan" },
+  ])("keeps the status code beside the response %j", async (response) => {
+    const dataStatus = [{ nomorAju: "N1", kodeProses: "120", waktuStatus: "2027-01-05 10:00:00" }];
+    const { fetchJson } = await startPortalApi({
+      statusList: { dataStatus, dataRespon: [{ nomorAju: "N1", ...response }] },
+    });
+
+    expect(await fetchJson("/documents?type=import")).toMatchObject([{ statusCode: "120" }]);
+  });
+
   it("returns an empty list for the portal's no-data failure", async () => {
     const { fetchJson } = await startPortalApi({ documentCount: 0 });
 

@@ -73,6 +73,10 @@ it.each([
     "a figure in another notation",
     () => renderRatePage(CURRENT_DECREE).replace("16.000,00", "16,000"),
   ],
+  [
+    "a mistyped year",
+    () => renderRatePage({ ...CURRENT_DECREE, validFrom: "2028-01-06", validTo: "2028-01-12" }),
+  ],
   ["an older decree", () => renderRatePage({ ...CURRENT_DECREE, validFrom: "2026-12-30" })],
 ])("serves the last good table after %s", async (_fault, renderFaultyPage) => {
   const { getPage, fetchRates } = await startRateApi();

@@ -1,11 +1,14 @@
 import { Agent, request } from "undici";
-import type { z } from "zod";
+import { z } from "zod";
 import { ProblemError } from "../problemError";
 
 const MAX_RESPONSE_BYTES = 16 * 1024 * 1024;
 
 // The agent follows no redirects, so an API key never reaches another host.
 const dispatcher = new Agent({ maxResponseSize: MAX_RESPONSE_BYTES });
+
+/** The body in which the services explain a refusal. */
+export const wireMessageSchema = z.object({ message: z.string().trim().min(1).max(500) });
 
 interface UpstreamRequest {
   /** Names the upstream in errors and logs, which never hold the URL or a body. */
@@ -54,11 +57,6 @@ export async function sendUpstreamRequest({
       `Upstream request failed (service=${serviceName}, code=${code})`,
     );
   }
-}
-
-/** True for the service's own 404. An HTML 404 comes from a gateway and says nothing of the record. */
-export function isNotFoundResponse({ statusCode, text }: UpstreamResponse): boolean {
-  return statusCode === 404 && !text.trimStart().startsWith("<");
 }
 
 /** Throws a `ProblemError` unless `statusCode` is 2xx. */

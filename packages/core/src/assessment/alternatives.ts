@@ -2,8 +2,9 @@ import Big from "big.js";
 import { calculateDuty, type CalculationContext } from "../duty/calculateDuty";
 import type { CalculationInput } from "../duty/calculationSchemas";
 import { calculateDefaultInsurance } from "../duty/defaultInsurance";
-import { listEffectiveRules } from "../duty/searchCategories";
+import { listEffectiveRules } from "../duty/tariffRule";
 import { sumDecimals } from "../money/rounding";
+import type { ExchangeRate } from "../rates/exchangeRate";
 
 /** The estimate rounds VAT and income tax up to Rp 1,000 each; an assessment does not. */
 export const TAX_TOLERANCE_RUPIAH = 2000;
@@ -14,10 +15,12 @@ export interface AssessedFigures {
   taxes: number;
   /** The customs value on the service's record. */
   customsValueUsd?: number;
+  /** The rates of the assessment's week, when they are known. */
+  rates?: ExchangeRate[];
 }
 
 export type AssessmentCause =
-  | { kind: "rounding" | "insurance" | "unexplained" }
+  | { kind: "rounding" | "exchangeRate" | "insurance" | "unexplained" }
   | { kind: "currency"; currency: string }
   | { kind: "category"; dutyRate: number }
   | { kind: "value"; customsValueUsd: number; isFromService: boolean };
@@ -116,6 +119,6 @@ export function* generateAlternatives(
   });
   if (assessed.customsValueUsd) yield buildValueAlternative(assessed.customsValueUsd, true);
   // Every value near 0 fits an exemption, so a value explains nothing there.
-  if (assessed.duty + assessed.taxes > 0)
+  else if (assessed.duty + assessed.taxes > 0)
     yield buildValueAlternative(solveCustomsValue(input, assessed, context), false);
 }

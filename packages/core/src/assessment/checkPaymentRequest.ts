@@ -14,6 +14,7 @@ export type PaymentVerdict =
       kind: "aboveAssessment" | "belowAssessment" | "equalsAssessment";
       assessedTotal: number;
       difference: number;
+      isPaid?: boolean;
     };
 
 /** Compares a request for `amount` rupiah with the customs record. */
@@ -25,7 +26,11 @@ export function checkPaymentRequest(
   if (record.kind === "lookupFailed" || record.kind === "unknown") return { kind: "cannotTell" };
   if (record.kind !== "assessed") return { kind: "noBill" };
 
-  const comparison = { assessedTotal: record.total, difference: Math.abs(amount - record.total) };
+  const comparison = {
+    assessedTotal: record.total,
+    isPaid: record.isPaid,
+    difference: Math.abs(amount - record.total),
+  };
   if (amount > record.total) return { kind: "aboveAssessment", ...comparison };
   return { kind: amount < record.total ? "belowAssessment" : "equalsAssessment", ...comparison };
 }

@@ -1,4 +1,4 @@
-import { calculateDuty, type CalculationContext } from "../duty/calculateDuty";
+import { calculateDuty, type CalculationContext, type DutyOutcome } from "../duty/calculateDuty";
 import type { CalculationInput } from "../duty/calculationSchemas";
 import {
   generateAlternatives,
@@ -9,19 +9,28 @@ import {
 
 export type { AssessedFigures, AssessmentCause };
 
+function isMatch(outcome: DutyOutcome, { duty, taxes }: AssessedFigures): boolean {
+  return (
+    outcome.kind === "estimate" &&
+    outcome.duty === duty &&
+    Math.abs(outcome.vat + outcome.incomeTax - taxes) < TAX_TOLERANCE_RUPIAH
+  );
+}
+
 /** Returns the first possible cause whose variation of `input` reproduces `assessed`. */
 export function compareAssessment(
   input: CalculationInput,
   assessed: AssessedFigures,
   context: CalculationContext,
 ): AssessmentCause {
-  for (const alternative of generateAlternatives(input, assessed, context)) {
-    const outcome = calculateDuty(alternative.input, context);
-    const isFit =
-      outcome.kind === "estimate" &&
-      outcome.duty === assessed.duty &&
-      Math.abs(outcome.vat + outcome.incomeTax - assessed.taxes) < TAX_TOLERANCE_RUPIAH;
-    if (isFit) return alternative.cause;
+  for (const { cause, input: alternativeInput } of generateAlternatives(input, assessed, context)) {
+    if (isMatch(calculateDuty(alternativeInput, context), assessed)) return cause;
+    if (
+      assessed.rates &&
+      isMatch(calculateDuty(alternativeInput, { ...context, rates: assessed.rates }), assessed)
+    ) {
+      return cause.kind === "rounding" ? { kind: "exchangeRate" } : cause;
+    }
   }
   return { kind: "unexplained" };
 }

@@ -77,11 +77,6 @@ function buildEstimate({
       .reduce((latestDate, date) => (date > latestDate ? date : latestDate)),
     goodsValue: goodsValue.toFixed(),
     cifValue: cifValue.toFixed(),
-    unrounded: {
-      duty: toRupiah(dutySum),
-      vat: toRupiah(vatSum),
-      incomeTax: toRupiah(incomeTaxSum),
-    },
     items: leviedItems.map(({ rule, ...item }) => ({
       ...item,
       category: rule.category,

@@ -9,8 +9,7 @@ import {
   type CalculationInput,
   type DutyEstimate,
 } from "./calculationSchemas";
-import { listEffectiveRules } from "./searchCategories";
-import { tariffRuleSchema } from "./tariffRule";
+import { listEffectiveRules, tariffRuleSchema } from "./tariffRule";
 
 /** An estimate with everything needed to show, store and reproduce it. */
 export const calculationSchema = z.object({

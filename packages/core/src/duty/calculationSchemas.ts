@@ -19,6 +19,7 @@ export const calculationResultSchema = z.object({
   total: z.int(),
   rateUsed: z.number(),
   rateDate: isoDateSchema,
+  rateValidTo: isoDateSchema.optional(),
   ruleEffectiveFrom: isoDateSchema,
 });
 
@@ -41,14 +42,11 @@ const itemBreakdownSchema = z.object({
 /** A `CalculationResult` with the intermediate values that explain it. */
 export const dutyEstimateSchema = calculationResultSchema.extend({
   kind: z.literal("estimate"),
-  rateValidTo: isoDateSchema.optional(),
   /** Sum of the item values, in the input currency. */
   goodsValue: decimalStringSchema,
   /** Goods value plus freight and insurance, in the input currency. */
   cifValue: decimalStringSchema,
   items: z.array(itemBreakdownSchema),
-  /** Each component summed over the items, to two decimals, before rounding up to Rp 1,000. */
-  unrounded: z.object({ duty: z.number(), vat: z.number(), incomeTax: z.number() }),
 });
 
 export type CalculationInput = z.infer<typeof calculationInputSchema>;

@@ -48,3 +48,11 @@ export function findTariffRule(
     calculationDate,
   );
 }
+
+/** Returns the rule in force for each category, in the order of `rules`. */
+export function listEffectiveRules(rules: TariffRule[], calculationDate: IsoDate): TariffRule[] {
+  const categories = new Set(rules.map((rule) => rule.category));
+  return [...categories].flatMap(
+    (category) => findTariffRule(rules, category, calculationDate) ?? [],
+  );
+}

@@ -1,4 +1,4 @@
-import { addCalendarDays, type IsoDate } from "../time/calendar";
+import { addCalendarDays, getJakartaDate, type IsoDate } from "../time/calendar";
 
 export const MAX_DAYS_BEFORE_ARRIVAL = 3;
 const MAX_REGISTRATION_DAYS_AFTER_ARRIVAL = 60;
@@ -18,4 +18,9 @@ export function getRegistrationWindow(currentDate: IsoDate): ArrivalWindow {
     ...getDeclarationWindow(currentDate),
     minDate: addCalendarDays(currentDate, -MAX_REGISTRATION_DAYS_AFTER_ARRIVAL),
   };
+}
+
+/** True while neither a declaration nor a registration can be submitted for `arrivalDate` yet. */
+export function isArrivalTooFar(arrivalDate: IsoDate): boolean {
+  return arrivalDate > getDeclarationWindow(getJakartaDate()).maxDate;
 }

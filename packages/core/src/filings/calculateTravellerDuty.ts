@@ -63,6 +63,7 @@ export function calculateTravellerDuty(
     total: duty + vat + incomeTax,
     rateUsed: usdRate.ratePerUnit,
     rateDate: usdRate.validFrom,
+    rateValidTo: usdRate.validTo,
     ruleEffectiveFrom: travellerRule.effectiveFrom,
   };
 }

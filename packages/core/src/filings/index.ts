@@ -4,5 +4,6 @@ export * from "./fieldSchemas";
 export * from "./filingState";
 export * from "./parseBirthDate";
 export * from "./parseImei";
+export * from "./storedContent";
 export * from "./submissionSchemas";
 export * from "./travellerRule";

@@ -9,7 +9,7 @@ const IMEI_LENGTH = 15;
 /** Removes separators, and the label and software version of "IMEI1: 35-123456-789012-4 / 01". */
 export function normalizeImei(text: string): string {
   return normalizeTypedText(text)
-    .replace(/^IMEI( ?[12] ?[: ]| ?:)?/i, "")
+    .replace(/^IMEI( ?[12]\b| ?\(.*\))? ?:?/i, "")
     .replace(/\/ ?\d{2}$/, "")
     .replace(/[ ./-]/g, "");
 }

@@ -25,16 +25,16 @@ export function formatAmount(amount: number | string, locale: Locale): string {
   return formatDecimal(amount, locale, Number.isInteger(Number(amount)) ? 0 : 2);
 }
 
-/** Formats as "Rp 792,000". */
+/** Formats as "Rp 792,000", with a no-break space. */
 export function formatRupiah(amount: number | string, locale: Locale): string {
-  return `Rp ${formatAmount(amount, locale)}`;
+  return `Rp\u00a0${formatAmount(amount, locale)}`;
 }
 
 /** Formats as "USD 129.50", or as rupiah when `currency` is IDR. */
 export function formatMoney(amount: number | string, currency: string, locale: Locale): string {
   return currency === "IDR"
     ? formatRupiah(amount, locale)
-    : `${currency} ${formatAmount(amount, locale)}`;
+    : `${currency}\u00a0${formatAmount(amount, locale)}`;
 }
 
 /** Formats `fraction` 0.075 as "7.5%". */

@@ -49,3 +49,10 @@ export function selectLatestRates(
   const fetchedValidFrom = fetchedRates[0]?.validFrom ?? "";
   return cachedRates && fetchedValidFrom < cachedValidFrom ? cachedRates : fetchedRates;
 }
+
+export function isRateInForce(
+  { validFrom, validTo = validFrom }: ExchangeRate,
+  date: IsoDate,
+): boolean {
+  return validFrom <= date && date <= validTo;
+}

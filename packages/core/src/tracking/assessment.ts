@@ -11,6 +11,8 @@ export interface AssessedAmounts {
   /** Present when the service itemises `taxes`. */
   taxParts?: { vat: number; incomeTax: number; otherTaxes: number };
   isExempt: boolean;
+  /** True once customs has received the amount, possibly from the carrier in advance. */
+  isPaid?: boolean;
   /** The total that this assessment replaces, when that one was different. */
   previousTotal?: number;
 }
@@ -25,6 +27,7 @@ export type Assessment =
 
 const ASSESSMENT_CODE = "401";
 const CANCELLATION_CODE = "407";
+const PAYMENT_CODES = ["405", "409"];
 const EXEMPTION_CODES = ["403", "413"];
 const UNKNOWN_REASONS_BY_CODE = new Map<string, UnknownAmountReason>([
   ["310", "corrected"],
@@ -76,7 +79,11 @@ export function getAssessment(events: ShipmentEvent[]): Assessment {
     .flatMap((assessment) => (assessment.kind === "assessed" ? assessment.total : []))
     .filter((total) => total !== latestAssessment.total)
     .at(-1);
-  return { ...latestAssessment, previousTotal };
+  const isPaid = events.some(
+    ({ at, statusCode }) =>
+      PAYMENT_CODES.includes(statusCode) && Date.parse(at) >= Date.parse(latestAssessment.at),
+  );
+  return { ...latestAssessment, previousTotal, isPaid };
 }
 
 export type AssessedLevy = [

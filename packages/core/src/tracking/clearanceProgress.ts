@@ -2,7 +2,7 @@ import type { IsoInstant } from "../time/calendar";
 import { findParcelStatus, type ParcelStatus } from "./parcelStatus";
 import type { ShipmentEvent } from "./shipment";
 
-/** After release, these codes settle the carrier's consolidated bill and do not concern the recipient. */
+/** After release these settle the carrier's consolidated bill, unless the recipient has a new one. */
 const SETTLEMENT_CODES = ["303", "405", "409"];
 
 export interface ClearanceProgress {
@@ -22,8 +22,8 @@ export function getClearanceProgress(events: ShipmentEvent[]): ClearanceProgress
   for (const event of events) {
     let status = findParcelStatus(event.statusCode);
     if (isReleased && status?.clearanceStage === "payment") {
-      if (progress?.status?.group === "released" && SETTLEMENT_CODES.includes(status.code))
-        continue;
+      const isRecipientsBill = progress?.status?.nextActor === "recipient";
+      if (SETTLEMENT_CODES.includes(status.code) && !isRecipientsBill) continue;
       status = { ...status, clearanceStage: "released" };
     }
     if (status) isReleased = status.clearanceStage === "released";

@@ -3,24 +3,36 @@ import { z } from "zod";
 import type { Environment } from "../../environment";
 import { ProblemError } from "../../problemError";
 import {
-  isNotFoundResponse,
   joinUrl,
   matchJsonBody,
   parseJsonBody,
   sendUpstreamRequest,
+  wireMessageSchema,
+  type UpstreamResponse,
 } from "../upstreamHttp";
 
 const SERVICE_NAME = "declarations";
 
 /** An accepted record without a reference has no QR code, so that reply counts as malformed. */
-const wireResultSchema = filingResultSchema.refine(
-  ({ state, reference }) => state !== "accepted" || reference !== null,
-);
+const wireResultSchema = filingResultSchema
+  .extend({
+    reference: z
+      .string()
+      .max(200)
+      .nullish()
+      .transform((reference) => reference || null),
+  })
+  .refine(({ state, reference }) => state !== "accepted" || reference !== null);
 
-const wireRefusalSchema = z.union([
-  z.object({ rejectReason: z.string() }).transform((body) => body.rejectReason),
-  z.object({ message: z.string() }).transform((body) => body.message),
-]);
+/** A 400 with only a message can come from a gateway, so it is not an explicit refusal. */
+function findRefusal(response: UpstreamResponse): FilingResult | undefined {
+  if (response.statusCode !== 400 && response.statusCode !== 422) return undefined;
+  const result = matchJsonBody(response, wireResultSchema);
+  if (result?.state === "rejected") return result;
+  const rejectReason =
+    response.statusCode === 422 && matchJsonBody(response, wireMessageSchema)?.message;
+  return rejectReason ? { state: "rejected", reference: null, rejectReason } : undefined;
+}
 
 export type FilingPath = "/declarations" | "/imei";
 
@@ -56,10 +68,7 @@ export function createFilingClient({
           "An earlier request with this id is in progress",
         );
       }
-      const rejectReason =
-        response.statusCode === 422 && matchJsonBody(response, wireRefusalSchema);
-      if (rejectReason) return { state: "rejected", reference: null, rejectReason };
-      return parseJsonBody(response, wireResultSchema);
+      return findRefusal(response) ?? parseJsonBody(response, wireResultSchema);
     },
 
     async fetchResult(path, id, signal) {
@@ -70,7 +79,8 @@ export function createFilingClient({
         headers,
         signal,
       });
-      if (isNotFoundResponse(response)) {
+      // The app takes this as proof that nothing was filed, so only a JSON reply counts.
+      if (response.statusCode === 404 && matchJsonBody(response, z.object({}))) {
         throw new ProblemError(
           "record-not-found",
           "The customs service has no record with this id",

@@ -46,7 +46,8 @@ function buildDocument(
 ): DocumentSubmission {
   const history = entries.toSorted((first, second) => Date.parse(first.at) - Date.parse(second.at));
   const [earliestEntry] = history;
-  const latestEntry = history.at(-1);
+  const latestEntry =
+    history.findLast((entry) => entry.status || entry.statusCode) ?? earliestEntry;
   if (!earliestEntry || !latestEntry) throw new RangeError("entries must not be empty");
   return {
     ...identity,
@@ -69,7 +70,7 @@ export function mapStatusList({ dataStatus, dataRespon }: WireStatusList): Docum
   const responseRows = (dataRespon ?? []).map((row) => ({
     row,
     entry: {
-      at: row.waktuRespon,
+      at: row.waktuRespon ?? row.waktuStatus,
       status: row.keterangan ?? "",
       note: [row.nomorRespon, ...(row.pesan ?? [])].filter(Boolean).join("\n") || undefined,
     },
@@ -79,10 +80,12 @@ export function mapStatusList({ dataStatus, dataRespon }: WireStatusList): Docum
     string,
     { documentCode?: string | null; entries: DocumentHistoryEntry[] }
   >();
-  for (const { row, entry } of [...statusRows, ...responseRows]) {
+  // Responses come first, so that a status with the same time ends the history.
+  for (const { row, entry } of [...responseRows, ...statusRows]) {
+    if (!entry.at) continue;
     const group = groupsByNumber.get(row.nomorAju) ?? { entries: [] };
     group.documentCode ??= row.kodeDokumen;
-    group.entries.push(entry);
+    group.entries.push({ ...entry, at: entry.at });
     groupsByNumber.set(row.nomorAju, group);
   }
   return [...groupsByNumber].map(([number, { documentCode, entries }]) =>

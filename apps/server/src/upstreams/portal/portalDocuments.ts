@@ -22,7 +22,7 @@ const MAX_EXCISE_PAGE_COUNT = 500;
 const EXCISE_PAGE_CONCURRENCY = 5;
 
 /** The portal sends failures as HTTP 200. "No data" is an empty list; any other is a refusal. */
-function assertNoDataMessage(message: string | null | undefined): void {
+function throwIfRefusal(message: string | null | undefined): void {
   if (message && !/tidak ditemukan/i.test(message))
     throw new ProblemError("upstream-refusal", message);
 }
@@ -33,7 +33,7 @@ async function fetchCustomsDocuments(context: PortalContext): Promise<DocumentSu
   const url = joinUrl(context.settings.PORTAL_URL, `${context.settings.PORTAL_API_PATH}/status`);
   url.searchParams.set("idPerusahaan", identitas.replace(/^0(\d{15})$/, "$1"));
   const statusList = await fetchPortalJson(context, url, wireStatusListSchema);
-  if (statusList.status === "Failed") assertNoDataMessage(statusList.message);
+  if (statusList.status === "Failed") throwIfRefusal(statusList.message);
   return mapStatusList(statusList);
 }
 
@@ -43,7 +43,7 @@ async function fetchExcisePage(
 ): Promise<{ totalPages: number; listData: WireExciseRow[] }> {
   const url = joinUrl(context.settings.PORTAL_URL, `${EXCISE_LIST_PATH}?page=${pageNumber}`);
   const { data, message } = await fetchPortalJson(context, url, wireExcisePageSchema);
-  if (!data) assertNoDataMessage(message);
+  if (!data) throwIfRefusal(message);
   return data ?? { totalPages: 0, listData: [] };
 }
 

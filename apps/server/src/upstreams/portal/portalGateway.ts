@@ -16,7 +16,7 @@ export interface PortalContext {
   accessToken?: string;
 }
 
-/** Sends a GET, or a POST of `body`. A rejected API key is our fault, so it is never a 401. */
+/** Sends a GET, or a POST of `body`. A rejected API key is a configuration error, never a 401. */
 export async function sendPortalRequest(
   { settings, signal, accessToken }: PortalContext,
   url: URL,

@@ -1,8 +1,14 @@
 import type { Credentials, PortalSession } from "@tiba/core";
 import { ProblemError } from "../../problemError";
-import { joinUrl, matchJsonBody, parseJsonBody, type UpstreamResponse } from "../upstreamHttp";
+import {
+  joinUrl,
+  matchJsonBody,
+  parseJsonBody,
+  wireMessageSchema,
+  type UpstreamResponse,
+} from "../upstreamHttp";
 import { fetchPortalUser, sendPortalRequest, type PortalContext } from "./portalGateway";
-import { wireFailureSchema, wireLoginSchema, wireMessageSchema } from "./wireSchema";
+import { wireFailureSchema, wireLoginSchema } from "./wireSchema";
 
 const INVALID_CREDENTIALS_TEXT = "Invalid user credentials";
 const REFUSAL_STATUS_CODES = [400, 401, 403];

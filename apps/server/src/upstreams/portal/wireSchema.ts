@@ -1,5 +1,6 @@
 import { isoInstantSchema } from "@tiba/core";
 import { z } from "zod";
+import { wireMessageSchema } from "../upstreamHttp";
 
 const textSchema = z.string().trim();
 const codeSchema = z.union([textSchema, z.number().transform(String)]);
@@ -27,8 +28,6 @@ const messageSchema = z.union([
     .transform((fields) => Object.values(fields).join(" ").trim()),
 ]);
 
-export const wireMessageSchema = z.object({ message: textSchema.min(1).max(500) });
-
 export const wireFailureSchema = wireMessageSchema.extend({
   status: z.string().regex(/^(failed|error)$/i),
 });
@@ -47,6 +46,7 @@ export const wireUserSchema = z.object({
 
 const rowShape = {
   nomorAju: textSchema,
+  waktuStatus: timeSchema.nullish(),
   keterangan: textSchema.nullish(),
   kodeDokumen: codeSchema.nullish(),
 };
@@ -59,7 +59,7 @@ export const wireStatusListSchema = z
       .array(
         z.object({
           ...rowShape,
-          waktuStatus: timeSchema,
+
           kodeProses: codeSchema.nullish(),
           kodeStatus: codeSchema.nullish(),
         }),
@@ -69,7 +69,7 @@ export const wireStatusListSchema = z
       .array(
         z.object({
           ...rowShape,
-          waktuRespon: timeSchema,
+          waktuRespon: timeSchema.nullish(),
           nomorRespon: textSchema.nullish(),
           pesan: z.array(messageSchema).nullish(),
         }),

@@ -1,4 +1,6 @@
 import {
+  countDaysBetween,
+  getJakartaDate,
   getQuotedUnitCount,
   rateTableSchema,
   type ExchangeRate,
@@ -10,6 +12,7 @@ import { DateTime } from "luxon";
 import { parse as parseHtml } from "node-html-parser";
 import { UpstreamFormatError } from "../upstreamHttp";
 
+const MAX_DAYS_AHEAD = 7;
 const VALIDITY_PATTERN = /Tanggal berlaku ?: ?(\d{1,2} \w+ \d{4}) ?[-–] ?(\d{1,2} \w+ \d{4})/i;
 const DECREE_PATTERN = /KMK Nomor (\S{1,40}?\/\d{4})/i;
 const CURRENCY_PATTERN = /\(([A-Z]{3})\)/;
@@ -44,6 +47,16 @@ export function parseRatePage(html: string, fetchedAt: IsoInstant): ExchangeRate
     decree: decreeNumber && `KMK ${decreeNumber}`,
     fetchedAt,
   };
+
+  // No cache accepts an older table, so a mistyped future date would block every correct one.
+  if (
+    period.validFrom > period.validTo ||
+    countDaysBetween(getJakartaDate(fetchedAt), period.validFrom) > MAX_DAYS_AHEAD
+  ) {
+    throw new UpstreamFormatError(
+      `Rate page has an implausible period (validFrom=${period.validFrom}, validTo=${period.validTo})`,
+    );
+  }
 
   const rows = page.querySelectorAll("tr").flatMap((row) => {
     const [, nameText = "", rateText = "", changeText = ""] = row

@@ -1,4 +1,4 @@
-import { addCalendarDays, type ExchangeRate, type IsoDate } from "@tiba/core";
+import { addCalendarDays, isRateInForce, type ExchangeRate, type IsoDate } from "@tiba/core";
 import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
 import type { DeadlineRunner } from "../../plugins/upstreamDeadline";
@@ -14,10 +14,6 @@ export interface RateHistory {
   getPastRates: (currentDate: IsoDate) => Promise<ExchangeRate[]>;
 }
 
-function isDateCovered([rate]: ExchangeRate[], date: IsoDate): boolean {
-  return rate?.validTo !== undefined && rate.validFrom <= date && date <= rate.validTo;
-}
-
 export function createRateHistory(
   client: RateClient,
   runWithDeadline: DeadlineRunner,
@@ -26,7 +22,9 @@ export function createRateHistory(
   const tablesByValidFrom = new LRUCache<IsoDate, ExchangeRate[]>({ max: 2 * PAST_WEEK_COUNT });
 
   async function getTable(date: IsoDate, signal: AbortSignal): Promise<ExchangeRate[]> {
-    const cachedTable = tablesByValidFrom.find((table) => isDateCovered(table, date));
+    const cachedTable = tablesByValidFrom.find((table) =>
+      table.some((rate) => isRateInForce(rate, date)),
+    );
     if (cachedTable) return cachedTable;
     const table = await client.fetchRates(signal, date);
     tablesByValidFrom.set(table[0]?.validFrom ?? date, table);

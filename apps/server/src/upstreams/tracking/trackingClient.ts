@@ -2,13 +2,13 @@ import type { Shipment } from "@tiba/core";
 import type { Environment } from "../../environment";
 import { ProblemError } from "../../problemError";
 import {
-  isNotFoundResponse,
   matchJsonBody,
   parseJsonBody,
   sendUpstreamRequest,
+  wireMessageSchema,
 } from "../upstreamHttp";
 import { mapShipment } from "./mapShipment";
-import { wireRefusalSchema, wireShipmentSchema } from "./wireSchema";
+import { wireShipmentSchema } from "./wireSchema";
 
 /** Statuses that refuse the lookup itself. A 401 or 403 rejects our API key and is a failure. */
 const REFUSAL_STATUS_CODES = [400, 409, 422];
@@ -33,12 +33,13 @@ export function createTrackingClient({
         signal,
       });
 
-      if (isNotFoundResponse(response)) {
+      // An HTML 404 comes from a gateway and says nothing about the waybill.
+      if (response.statusCode === 404 && !response.text.trimStart().startsWith("<")) {
         throw new ProblemError("shipment-not-found", "The tracking service has no such waybill");
       }
       const refusal =
         REFUSAL_STATUS_CODES.includes(response.statusCode) &&
-        matchJsonBody(response, wireRefusalSchema);
+        matchJsonBody(response, wireMessageSchema);
       if (refusal) throw new ProblemError("upstream-refusal", refusal.message);
       return mapShipment(waybill, parseJsonBody(response, wireShipmentSchema));
     },

@@ -32,7 +32,5 @@ export const wireShipmentSchema = z.object({
   statusTracking: z.array(wireEventSchema),
 });
 
-export const wireRefusalSchema = z.object({ message: textSchema.min(1).max(500) });
-
 export type WireEvent = z.infer<typeof wireEventSchema>;
 export type WireShipment = z.infer<typeof wireShipmentSchema>;

@@ -1,5 +1,9 @@
 import { describe, expect, it } from "vitest";
-import { buildInput, calculationContext } from "../../duty/__tests__/calculationFixtures";
+import {
+  buildInput,
+  buildRate,
+  calculationContext,
+} from "../../duty/__tests__/calculationFixtures";
 import { checkPaymentRequest } from "../checkPaymentRequest";
 import { compareAssessment } from "../compareAssessment";
 import { getObjectionDeadline } from "../objectionDeadline";
@@ -27,10 +31,19 @@ describe("compareAssessment", () => {
     ],
     [{ kind: "unexplained" }, generalInput, 900_000, 10_000],
     [{ kind: "unexplained" }, generalInput, 132_000, 211_000],
-  ])("case %#: reports %j", (expectedCause, input, duty, taxes) => {
+  ])("reports %j for %j assessed at %i + %i", (expectedCause, input, duty, taxes) => {
     expect(compareAssessment(input, { duty, taxes }, calculationContext)).toMatchObject(
       expectedCause,
     );
+  });
+
+  it.each([
+    ["exchangeRate", 134_000, 210_721],
+    ["category", 446_000, 356_400],
+  ])("reports %s under the rate of the assessment's week", (kind, duty, taxes) => {
+    const assessed = { duty, taxes, customsValueUsd: 110, rates: [buildRate("USD", 16200)] };
+
+    expect(compareAssessment(generalInput, assessed, calculationContext).kind).toBe(kind);
   });
 
   it("prefers the value on the service's record", () => {

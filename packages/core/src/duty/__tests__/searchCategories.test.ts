@@ -9,6 +9,8 @@ it.each([
   ["iPhone", ["general"]],
   ["HP", ["general"]],
   ["jam tangan", ["watches"]],
+  ["running shoes", ["footwear"]],
+  ["tas kulit", ["bags"]],
   ["submarine", []],
 ])("finds %j in %j", (query, expectedCategories) => {
   const searchCategories = createCategorySearch(calculationContext.tariffRules);

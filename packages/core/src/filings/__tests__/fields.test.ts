@@ -11,6 +11,7 @@ describe("parseImei", () => {
     "35-123456-789012-4",
     "IMEI1: 351234567890124 / 01",
     "IMEI 351234567890124",
+    "IMEI (slot 1) 351234567890124",
     "351234/56/789012/4",
   ])("normalizes %j", (text) => {
     expect(parseImei(text)).toEqual({ kind: "valid", value: "351234567890124" });

@@ -68,6 +68,13 @@ describe("getAssessment", () => {
     });
   });
 
+  it.each([
+    ["after", true, [ASSESSMENT_EVENT, "405"]],
+    ["before", false, ["405", ASSESSMENT_EVENT]],
+  ])("with a payment %s the assessment, sets isPaid to %s", (_order, isPaid, entries) => {
+    expect(getAssessment(buildEvents(...entries)).isPaid).toBe(isPaid);
+  });
+
   it("cancels an assessment after 407", () => {
     expect(getAssessment(buildEvents(ASSESSMENT_EVENT, "407"))).toEqual({ kind: "cancelled" });
   });

@@ -3,6 +3,8 @@ import { parseWaybill } from "../parseWaybill";
 
 it.each([
   " rr 246 813 576 cn",
+  "No. Resi: RR246813576CN",
+  "AWB RR246813576CN",
   "RR\u00a0246\u00a0813\u00a0576\u00a0CN",
   "\u200bRR246813576CN\u200b\n",
   "ＲＲ２４６８１３５７６ＣＮ",
