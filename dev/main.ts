@@ -30,7 +30,7 @@ function startExpo({ directory, port, variables, terminal }: ExpoProject): Child
 }
 
 await startDevApi();
-const lanAddress = findLanAddress();
+const lanAddress = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? findLanAddress();
 const phoneApiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${lanAddress}:${API_PORT}`;
 console.log(`Browser preview  http://localhost:${PREVIEW_PORT}`);
 console.log(
@@ -41,7 +41,7 @@ const expoProcesses = [
   startExpo({
     directory: "../apps/mobile",
     port: METRO_PORT,
-    variables: { EXPO_PUBLIC_API_URL: phoneApiUrl },
+    variables: { EXPO_PUBLIC_API_URL: phoneApiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress },
     terminal: "inherit",
   }),
   startExpo({

@@ -40,6 +40,8 @@ const config: ExpoConfig = {
       "READ_EXTERNAL_STORAGE",
       "RECORD_AUDIO",
       "SYSTEM_ALERT_WINDOW",
+      "USE_BIOMETRIC",
+      "USE_FINGERPRINT",
       "WRITE_EXTERNAL_STORAGE",
       "WRITE_SETTINGS",
     ].map((name) => `android.permission.${name}`),

@@ -1,7 +1,6 @@
 import { BottomSheet, Button, SheetBody } from "@tiba/mobile/src/components";
 import { useI18n } from "@tiba/mobile/src/i18n";
 import type { DatePickerProps } from "@tiba/mobile/src/services/platformAdapters";
-import { useTheme } from "@tiba/mobile/src/theme";
 import { useState, type ReactElement } from "react";
 
 export function BrowserDatePicker({
@@ -13,7 +12,6 @@ export function BrowserDatePicker({
   onClose,
 }: DatePickerProps): ReactElement {
   const { t } = useI18n();
-  const { scheme } = useTheme();
   const [date, setDate] = useState(value);
   return (
     <BottomSheet
@@ -29,7 +27,7 @@ export function BrowserDatePicker({
           min={minDate}
           max={maxDate}
           onChange={(event) => setDate(event.target.value)}
-          style={{ padding: 14, fontSize: 16, colorScheme: scheme }}
+          style={{ padding: 14, fontSize: 16 }}
         />
       </SheetBody>
     </BottomSheet>

@@ -10,6 +10,11 @@ export const browserAdapters: PlatformAdapters = {
   deleteSecret: async (name) => localStorage.removeItem(`secret/${name}`),
   shareText: (message) => copyText(message),
   raiseBrightness: async () => async () => undefined,
+  setColorScheme: (scheme) =>
+    document.documentElement.style.setProperty(
+      "color-scheme",
+      scheme === "unspecified" ? "light dark" : scheme,
+    ),
   useCameraPermission: useSimulatedCameraPermission,
   BarcodeCamera: SimulatedCamera,
   DatePicker: BrowserDatePicker,

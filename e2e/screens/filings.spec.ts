@@ -42,6 +42,10 @@ test("declaration wizard", async ({ app, page }) => {
   await app.fillFields({ "declarations.unitValue": "129.5" });
   await app.pressButton("common.done");
   await answerGoodsQuestions(app);
+  await page
+    .getByRole("radio", { name: app.t("common.yes"), exact: true })
+    .first()
+    .click();
   await captureScreen(app, "wizard-3-goods");
   await continueToStep(app, "devices");
   await app.pressButton("declarations.addDevice");
@@ -114,4 +118,11 @@ test("IMEI registration when the service is not connected", async ({ app, page }
   await app.pressButton("filings.submit");
   await app.waitForText("errors.notConfigured.title");
   await captureScreen(app, "imei-not-connected");
+  await app.pressButton("common.goBack");
+  await app.pressButton("imei.title");
+  await app.pressRow("filings.states.draft");
+  await captureScreen(app, "imei-draft");
+  await app.pressButton("common.delete");
+  await app.waitForText("imei.empty.title");
+  await captureScreen(app, "imei-list-empty");
 });

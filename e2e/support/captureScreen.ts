@@ -25,6 +25,7 @@ export async function captureScreen({ page }, name) {
       height: Math.min(MAX_FULL_HEIGHT, viewport.height + overflow),
     });
     await page.screenshot({ path: `${pathPrefix}.full.png` });
+    await page.setViewportSize(viewport);
   }
 
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
@@ -32,5 +33,4 @@ export async function captureScreen({ page }, name) {
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .map(({ id, nodes }) => `${name}: ${id}: ${nodes[0].html}`);
   expect.soft(seriousViolations).toEqual([]);
-  await page.setViewportSize(viewport);
 }

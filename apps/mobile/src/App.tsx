@@ -45,7 +45,7 @@ function AppContent({ apiUrl, adapters }: AppProps): ReactElement | null {
 }
 
 export function App(props: AppProps): ReactElement {
-  const theme = usePreferredTheme();
+  const theme = usePreferredTheme(props.adapters);
   usePreferredLocale();
   return (
     <GestureHandlerRootView>

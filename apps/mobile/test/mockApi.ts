@@ -55,3 +55,11 @@ export function resetMockApi() {
   mockApi.onGet("/config/traveller-rules").reply(200, travellerRules);
   mockApi.onGet("/config/contact").reply(200, contact);
 }
+
+/** Leaves the requests of `handler` unanswered, and returns the function that answers them. */
+export function deferResponse(handler) {
+  let sendResponse;
+  const response = new Promise((resolve) => (sendResponse = resolve));
+  handler.reply(() => response);
+  return sendResponse;
+}

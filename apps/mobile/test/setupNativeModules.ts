@@ -11,7 +11,11 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
-jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
@@ -35,7 +39,11 @@ jest.mock("expo-haptics", () => ({
   notificationAsync: jest.fn(),
   selectionAsync: jest.fn(),
 }));
-jest.mock("expo-linking", () => ({ openURL: jest.fn(), openSettings: jest.fn() }));
+jest.mock("expo-linking", () => ({
+  createURL: () => "tiba://",
+  openURL: jest.fn(),
+  openSettings: jest.fn(),
+}));
 jest.mock("expo-localization", () => ({ useLocales: jest.fn() }));
 jest.mock("expo-secure-store", () => {
   const secrets = new Map();

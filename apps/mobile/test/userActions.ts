@@ -1,4 +1,5 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, fireEventAsync, screen } from "@testing-library/react-native";
 import { TEST_LOGIN } from "../../../dev/testLogins";
 import { advanceTime, fillFields, pressButton, pressControl } from "./appDriver";
 import { mockApi } from "./mockApi";
@@ -55,7 +56,10 @@ export function fillDevice(imei) {
 
 /** Picks `date` in the open native picker, and confirms the sheet that iOS shows it in. */
 export async function pickDate(date) {
-  await fireEventAsync(screen.UNSAFE_getByType("DateTimePicker"), "valueChange", {}, date);
+  const { onValueChange } =
+    screen.UNSAFE_queryByType("DateTimePicker")?.props ??
+    DateTimePickerAndroid.open.mock.lastCall[0];
+  await act(async () => onValueChange({}, date));
   for (const button of screen.queryAllByRole("button", { name: "Done" }))
     await fireEventAsync.press(button);
   await advanceTime();

@@ -2,9 +2,24 @@ import type { Locale } from "@tiba/core";
 import en from "i18n-iso-countries/langs/en.json";
 import id from "i18n-iso-countries/langs/id.json";
 
+/** Names that the library's Indonesian list misspells or leaves in English. */
+const INDONESIAN_CORRECTIONS = {
+  AQ: "Antarktika",
+  AX: "Kepulauan Åland",
+  CN: "Tiongkok",
+  DZ: "Aljazair",
+  FR: "Prancis",
+  GT: "Guatemala",
+  LU: "Luksemburg",
+  MA: "Maroko",
+  MV: "Maladewa",
+  SE: "Swedia",
+  VN: "Vietnam",
+};
+
 const NAMES_BY_LOCALE: Record<Locale, Record<string, string | string[]>> = {
   en: en.countries,
-  id: id.countries,
+  id: { ...id.countries, ...INDONESIAN_CORRECTIONS },
 };
 
 /** Countries whose list starts with the formal name and ends with the everyday one. */

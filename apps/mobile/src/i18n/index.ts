@@ -34,11 +34,7 @@ export interface Translator {
   locale: Locale;
 }
 
-export function getCurrentLocale(): Locale {
-  return i18n.language === "en" ? "en" : "id";
-}
-
 export function useI18n(): Translator {
   const { t } = useTranslation();
-  return { t, locale: getCurrentLocale() };
+  return { t, locale: i18n.language === "en" ? "en" : "id" };
 }

@@ -1,7 +1,7 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { toIsoDate, type IsoDate } from "@tiba/core";
 import { DateTime } from "luxon";
-import { useState, type ReactElement } from "react";
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { Platform } from "react-native";
 import { BottomSheet, Button, SheetBody } from "../components";
 import { useI18n } from "../i18n";
@@ -17,33 +17,39 @@ function fromDeviceDate(date: Date): IsoDate {
   return toIsoDate(DateTime.fromJSDate(date));
 }
 
-/** The system dialog on Android, and the inline calendar in a sheet on iOS. */
-export function DatePicker({
-  title,
-  value,
-  minDate,
-  maxDate,
-  onSelect,
-  onClose,
-}: DatePickerProps): ReactElement {
-  const { t, locale } = useI18n();
-  const theme = useTheme();
-  const [selectedDate, setSelectedDate] = useState(value);
-  const pickerProps = {
-    value: toDeviceDate(selectedDate),
+function buildPickerDates({ value, minDate, maxDate }: DatePickerProps): {
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+} {
+  return {
+    value: toDeviceDate(value),
     minimumDate: minDate ? toDeviceDate(minDate) : undefined,
     maximumDate: maxDate ? toDeviceDate(maxDate) : undefined,
   };
+}
 
-  if (Platform.OS === "android") {
-    return (
-      <DateTimePicker
-        {...pickerProps}
-        onValueChange={(_event, date) => onSelect(fromDeviceDate(date))}
-        onDismiss={onClose}
-      />
-    );
-  }
+/** Opens the dialog once: the component form reopens it, and resets its date, on every render. */
+function AndroidDatePicker(props: DatePickerProps): null {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...buildPickerDates(props),
+      onValueChange: (_event, date) => props.onSelect(fromDeviceDate(date)),
+      onDismiss: props.onClose,
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss("date");
+  }, []);
+  return null;
+}
+
+function IosDatePicker(props: DatePickerProps): ReactElement {
+  const { title, value, onSelect, onClose } = props;
+  const { t, locale } = useI18n();
+  const theme = useTheme();
+  const [selectedDate, setSelectedDate] = useState(value);
   return (
     <BottomSheet
       title={title}
@@ -52,7 +58,7 @@ export function DatePicker({
     >
       <SheetBody>
         <DateTimePicker
-          {...pickerProps}
+          {...buildPickerDates({ ...props, value: selectedDate })}
           display="inline"
           locale={locale}
           themeVariant={theme.scheme}
@@ -63,3 +69,5 @@ export function DatePicker({
     </BottomSheet>
   );
 }
+
+export const DatePicker = Platform.OS === "android" ? AndroidDatePicker : IosDatePicker;

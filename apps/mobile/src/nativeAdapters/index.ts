@@ -1,5 +1,5 @@
 import * as SecureStore from "expo-secure-store";
-import { Share } from "react-native";
+import { Appearance, Share } from "react-native";
 import type { PlatformAdapters } from "../services/platformAdapters";
 import { raiseBrightness } from "./brightness";
 import { BarcodeCamera, useCameraPermission } from "./camera";
@@ -16,6 +16,7 @@ export const nativeAdapters: PlatformAdapters = {
     await Share.share({ message });
   },
   raiseBrightness,
+  setColorScheme: Appearance.setColorScheme,
   useCameraPermission,
   BarcodeCamera,
   DatePicker,

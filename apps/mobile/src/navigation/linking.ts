@@ -1,8 +1,9 @@
 import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
+import { createURL } from "expo-linking";
 import type { StackRoutes } from "./routes";
 
 export const linking: LinkingOptions<StackRoutes> = {
-  prefixes: ["tiba://"],
+  prefixes: ["tiba://", createURL("/")],
   config: {
     initialRouteName: "Tabs",
     screens: { TrackingResult: "track/:waybill" },

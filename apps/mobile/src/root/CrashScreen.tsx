@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import type { FallbackProps } from "react-error-boundary";
-import { View } from "react-native";
+import { ScrollView } from "react-native";
 import { Button, EmptyState } from "../components";
 import { useI18n } from "../i18n";
 import { createThemedStyles, SPACING } from "../theme";
@@ -8,7 +8,7 @@ import { createThemedStyles, SPACING } from "../theme";
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useI18n();
   return (
-    <View style={useStyles().screen}>
+    <ScrollView contentContainerStyle={useStyles().screen}>
       <EmptyState
         icon="bandage-outline"
         tone="warning"
@@ -17,13 +17,13 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement
       >
         <Button label={t("errors.crash.restart")} onPress={resetErrorBoundary} />
       </EmptyState>
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: {
-    flex: 1,
+    flexGrow: 1,
     justifyContent: "center",
     padding: SPACING.lg,
     backgroundColor: colors.background,

@@ -11,6 +11,8 @@ export function observeDeviceState(): void {
     NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
+    // Android can recreate the activity in a running process, after the last event said "background".
+    setFocused(AppState.currentState !== "background");
     const subscription = AppState.addEventListener("change", (state) =>
       setFocused(state === "active"),
     );

@@ -31,6 +31,8 @@ export interface PlatformAdapters {
   shareText: (message: string) => Promise<void>;
   /** Sets full screen brightness and resolves with the function that restores it. */
   raiseBrightness: () => Promise<() => Promise<void>>;
+  /** Sets the theme of system dialogs and sheets. */
+  setColorScheme: (scheme: "light" | "dark" | "unspecified") => void;
   useCameraPermission: () => CameraPermission;
   BarcodeCamera: ComponentType<BarcodeCameraProps>;
   /** Opens when it is mounted. */

@@ -29,11 +29,16 @@ function TimelineRow({
   const content = (
     <Row gap="md" style={styles.row}>
       <Column gap="xs" style={styles.rail}>
-        <IconTile icon={entry.icon} tone={isLatest ? entry.tone : "neutral"} size={28} isRound />
+        <IconTile icon={entry.icon} tone={entry.tone} size={28} isRound />
         {!isLatest && <View style={styles.connector} />}
       </Column>
       <Column isFlexible style={!isLatest && styles.spacedText}>
-        <ThemedText variant="bodyBold">{entry.title}</ThemedText>
+        <Row isSpread gap="sm">
+          <ThemedText variant="bodyBold">{entry.title}</ThemedText>
+          {entry.expandedText ? (
+            <Icon name={expansion.isOpen ? "chevron-up" : "chevron-down"} size={16} />
+          ) : null}
+        </Row>
         <DetailText>{entry.caption}</DetailText>
         {entry.note ? (
           <ThemedText variant="small" style={styles.note}>
@@ -46,11 +51,6 @@ function TimelineRow({
           </ThemedText>
         )}
       </Column>
-      {entry.expandedText ? (
-        <View style={styles.chevron}>
-          <Icon name={expansion.isOpen ? "chevron-up" : "chevron-down"} size={16} />
-        </View>
-      ) : null}
     </Row>
   );
   if (!entry.expandedText) return <View accessible>{content}</View>;
@@ -61,7 +61,7 @@ function TimelineRow({
   );
 }
 
-/** `entries` run from oldest to newest; only the newest shows its tone. */
+/** `entries` run from oldest to newest. */
 export function EventTimeline({ entries }: { entries: TimelineEntry[] }): ReactElement {
   return (
     <Card>
@@ -81,7 +81,6 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
   rail: { alignItems: "center", paddingBottom: SPACING.xs },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
   spacedText: { paddingBottom: 18 },
-  chevron: { paddingTop: 3 },
   note: {
     marginTop: 6,
     paddingHorizontal: 10,

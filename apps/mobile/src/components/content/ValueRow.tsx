@@ -11,7 +11,7 @@ interface ValueRowProps {
   isTotal?: boolean;
 }
 
-/** A label and its value. The value moves to its own line when both do not fit. */
+/** A label and its value. The value moves to its own line when it needs more than about 60% of the width. */
 export function ValueRow({ label, value, caption, leading, isTotal }: ValueRowProps): ReactElement {
   return (
     <Row accessible isWrapping gap="sm" style={styles.row}>
@@ -34,6 +34,6 @@ export function ValueRow({ label, value, caption, leading, isTotal }: ValueRowPr
 
 const styles = StyleSheet.create({
   row: { rowGap: 0 },
-  label: { flexShrink: 1 },
+  label: { flexBasis: "36%", flexGrow: 1000 },
   value: { flexGrow: 1, textAlign: "right" },
 });

@@ -1,9 +1,10 @@
-import type { ReactElement } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { createContext, use, type ReactElement } from "react";
+import { ActivityIndicator, StyleSheet, type ViewProps } from "react-native";
 import { CONTROL_HEIGHT, RADIUS, SPACING, useTheme, type Tone } from "../../theme";
 import { Icon, type IconName } from "../content/Icon";
 import { ThemedText } from "../content/ThemedText";
-import { useIsNarrow } from "../layout/Flex";
+import { Row } from "../layout/Flex";
+import { useIsNarrow } from "../layout/useIsNarrow";
 import { Touchable } from "./Touchable";
 
 interface ButtonProps {
@@ -16,7 +17,17 @@ interface ButtonProps {
   onPress: () => void;
 }
 
-/** In a row, the primary button takes the width that the secondary one leaves. */
+const IsInButtonRowContext = createContext(false);
+
+/** A wrapping row in which the primary button takes the width that the secondary one leaves. */
+export function ButtonRow(viewProps: ViewProps): ReactElement {
+  return (
+    <IsInButtonRowContext value>
+      <Row isWrapping gap="md" {...viewProps} />
+    </IsInButtonRowContext>
+  );
+}
+
 export function Button({
   label,
   icon,
@@ -28,16 +39,15 @@ export function Button({
   const { colors, tints } = useTheme();
   const isNarrow = useIsNarrow();
   const contentColor = isSecondary ? tone : "onPrimary";
-  const variantStyle = isSecondary
-    ? { backgroundColor: tints[tone], flexGrow: 1 }
-    : { backgroundColor: colors[tone], flexGrow: 100 };
+  const backgroundColor = (isSecondary ? tints : colors)[tone];
+  const rowStyle = use(IsInButtonRowContext) && { flexGrow: isSecondary ? 1 : 100 };
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={isBusy}
       onPress={onPress}
-      style={[styles.button, variantStyle]}
+      style={[styles.button, rowStyle, { backgroundColor }]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
       {icon && !isBusy && !isNarrow && <Icon name={icon} color={contentColor} />}

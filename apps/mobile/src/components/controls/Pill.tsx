@@ -1,10 +1,10 @@
 import * as Haptics from "expo-haptics";
 import type { PropsWithChildren, ReactElement } from "react";
-import { ScrollView } from "react-native";
 import type { LabeledAction } from "../../services/snackbar";
 import { createThemedStyles, RADIUS, SPACING } from "../../theme";
 import { Icon, type IconName } from "../content/Icon";
 import { ThemedText } from "../content/ThemedText";
+import { Row } from "../layout/Flex";
 import { Touchable } from "./Touchable";
 
 interface PillProps extends LabeledAction {
@@ -38,24 +38,11 @@ export function Pill({ label, icon, isSelected, isFlexible, onPress }: PillProps
   );
 }
 
-/** A radio group of pills that scrolls sideways, across the screen margin. */
-export function PillScroller({
-  label,
-  children,
-}: PropsWithChildren<{ label: string }>): ReactElement {
-  const styles = useStyles();
+export function PillGroup({ label, children }: PropsWithChildren<{ label: string }>): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={label}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.scrollerContent}
-    >
+    <Row role="radiogroup" aria-label={label} isWrapping gap="sm">
       {children}
-    </ScrollView>
+    </Row>
   );
 }
 
@@ -74,6 +61,4 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
   },
   selected: { borderColor: colors.primary, backgroundColor: tints.primary },
   flexible: { flex: 1 },
-  scroller: { flexGrow: 0, marginHorizontal: -SPACING.lg },
-  scrollerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 }));

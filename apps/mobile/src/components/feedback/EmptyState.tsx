@@ -4,7 +4,8 @@ import { RADIUS, SPACING, useTheme, type Tone } from "../../theme";
 import type { IconName } from "../content/Icon";
 import { IconTile } from "../content/IconTile";
 import { ThemedText } from "../content/ThemedText";
-import { Column, useIsNarrow } from "../layout/Flex";
+import { Column } from "../layout/Flex";
+import { useIsNarrow } from "../layout/useIsNarrow";
 
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;

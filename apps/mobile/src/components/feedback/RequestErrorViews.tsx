@@ -15,6 +15,8 @@ import { Notice } from "./Notice";
 import { Skeleton } from "./Skeleton";
 import { useAnnouncement } from "./useAnnouncement";
 
+const CUSTOMS_WEBSITE_URL = "https://www.beacukai.go.id";
+
 const APPEARANCES = {
   offline: { icon: "cloud-offline-outline", tone: "neutral" },
   timeout: { icon: "time-outline", tone: "warning" },
@@ -44,7 +46,7 @@ interface RequestErrorProps {
   error: unknown;
   /** Replaces the error's advice, for example with the time of the data that stays on screen. */
   message?: string;
-  /** Offered instead of Retry when the service is not connected. */
+  /** Offered instead of Retry when the service is not connected. Default: the customs website. */
   officialUrl?: string;
   onRetry?: () => void;
 }
@@ -52,7 +54,7 @@ interface RequestErrorProps {
 type ErrorDescription = IconAppearance & { title: string; message: string; action?: LabeledAction };
 
 function describeRequestError(
-  { error, message, officialUrl, onRetry }: RequestErrorProps,
+  { error, message, officialUrl = CUSTOMS_WEBSITE_URL, onRetry }: RequestErrorProps,
   t: TFunction,
 ): ErrorDescription {
   const { kind, detail } = toRequestError(error);
@@ -61,9 +63,10 @@ function describeRequestError(
   return {
     ...APPEARANCES[category],
     title: t(`errors.${category}.title`),
-    message: [serviceMessage, message].filter(Boolean).join(" ") || t(`errors.${category}.message`),
+    message:
+      [serviceMessage, message].filter(Boolean).join("\n") || t(`errors.${category}.message`),
     action:
-      category === "notConfigured" && officialUrl
+      category === "notConfigured"
         ? { label: t("common.openOfficialPage"), onPress: () => openExternalLink(officialUrl) }
         : onRetry && { label: t("common.retry"), onPress: onRetry },
   };
@@ -88,7 +91,7 @@ export function RequestErrorNotice(props: RequestErrorProps): ReactElement {
   );
 }
 
-/** Stands for content that is not loaded: a skeleton, or the request's error. */
+/** A placeholder for content that is not loaded: a skeleton, or the request's error. */
 export function PendingRequest({
   lineCounts,
   ...errorProps

@@ -7,7 +7,7 @@ import { Card } from "../content/Card";
 
 const LINE_WIDTHS = ["45%", "85%", "65%", "100%"] as const;
 
-/** Pulsing cards that stand for loading content, one per entry of `lineCounts`. */
+/** Pulsing placeholder cards for loading content, one per entry of `lineCounts`. */
 export function Skeleton({ lineCounts }: { lineCounts: number[] }): ReactElement {
   const { t } = useI18n();
   const styles = useStyles();

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { hideSnackbar, useSnackbar } from "../../services/snackbar";
-import { RADIUS, SPACING, ThemeContext, THEMES } from "../../theme";
+import { RADIUS, SPACING, ThemeContext, THEMES, useTheme } from "../../theme";
 import { ThemedText } from "../content/ThemedText";
 import { TextButton } from "../controls/TextButton";
 import { Row } from "../layout/Flex";
@@ -16,6 +16,7 @@ const BOTTOM_OFFSET = 88;
 
 export function SnackbarHost(): ReactElement | null {
   const snackbar = useSnackbar();
+  const inverseTheme = useTheme().scheme === "dark" ? THEMES.light : THEMES.dark;
   const insets = useSafeAreaInsets();
   useAnnouncement(snackbar?.message);
 
@@ -28,14 +29,18 @@ export function SnackbarHost(): ReactElement | null {
   if (!snackbar) return null;
   const { message, action } = snackbar;
   return (
-    <ThemeContext value={THEMES.dark}>
+    <ThemeContext value={inverseTheme}>
       <KeyboardStickyView
         style={[
           styles.position,
           { bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: action ? "auto" : "none" },
         ]}
       >
-        <Row role="status" gap="md" style={styles.snackbar}>
+        <Row
+          role="status"
+          gap="md"
+          style={[styles.snackbar, { backgroundColor: inverseTheme.tints.neutral }]}
+        >
           <ThemedText variant="small" style={styles.message}>
             {message}
           </ThemedText>
@@ -59,9 +64,6 @@ const styles = StyleSheet.create({
   snackbar: {
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: THEMES.dark.colors.inputBorder,
-    backgroundColor: THEMES.dark.tints.neutral,
     boxShadow: THEMES.dark.cardShadow,
   },
   message: { flex: 1, paddingVertical: 14 },

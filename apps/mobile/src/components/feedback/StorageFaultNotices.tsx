@@ -16,9 +16,11 @@ function StorageFaultNotice({
   const { t } = useI18n();
   const confirmation = useDisclosure();
   const title = t("storage.unreadable", { count: recordCount });
-  // An update opens records of a newer format, so their deletion is not offered.
-  const action =
-    fault === "newerFormat" ? undefined : { label: t("common.delete"), onPress: confirmation.open };
+  // An update or a restart can still open these, so their deletion is not offered.
+  const isRecoverable = fault === "newerFormat" || fault === "keyUnavailable";
+  const action = isRecoverable
+    ? undefined
+    : { label: t("common.delete"), onPress: confirmation.open };
   return (
     <>
       <Notice

@@ -10,6 +10,8 @@ export interface FieldFrameProps {
   label?: string;
   hint?: string;
   error?: string;
+  /** Has a screen reader speak the label. A single control carries the label itself. */
+  isGroup?: boolean;
 }
 
 /** A line of feedback under a field. */
@@ -38,13 +40,13 @@ export function FieldFrame({
   label,
   hint,
   error,
+  isGroup,
   children,
 }: PropsWithChildren<FieldFrameProps>): ReactElement {
   return (
     <Column style={useFieldStyles().frame}>
-      {/* The control carries the label for a screen reader. */}
       {label ? (
-        <ThemedText aria-hidden variant="smallBold">
+        <ThemedText aria-hidden={!isGroup} variant="smallBold">
           {label}
         </ThemedText>
       ) : null}

@@ -11,14 +11,17 @@ export interface FormTextFieldProps extends TextFieldProps {
   nextName?: string;
   /** Rewrites the text after each edit. */
   formatText?: (text: string) => string;
-  /** Returns a message for an error `code` that depends on the typed `text`. */
-  describeError?: (code: string, text: string) => string | undefined;
+  /** Rewrites the text when the field loses the focus. */
+  formatOnBlur?: (text: string) => string;
+  /** Returns an error message that quotes the invalid `text`, instead of the general one. */
+  describeError?: (text: string) => string | undefined;
 }
 
 export function FormTextField({
   name,
   nextName,
   formatText,
+  formatOnBlur,
   describeError,
   ...fieldProps
 }: FormTextFieldProps): ReactElement {
@@ -36,9 +39,13 @@ export function FormTextField({
     <TextField
       ref={ref}
       value={value}
-      error={errorCode && (describeError?.(errorCode, value) ?? translateFieldError(errorCode, t))}
+      error={errorCode && (describeError?.(value) ?? translateFieldError(errorCode, t))}
       onChangeText={(text) => onChange(formatText?.(text) ?? text)}
-      onBlur={onBlur}
+      onBlur={() => {
+        const formattedText = formatOnBlur?.(value) ?? value;
+        if (formattedText !== value) onChange(formattedText);
+        onBlur();
+      }}
       {...returnKeyProps}
       {...fieldProps}
     />

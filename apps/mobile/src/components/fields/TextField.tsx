@@ -1,5 +1,6 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from "react";
-import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { createContext, use, useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { StyleSheet, TextInput, View, type HostInstance, type TextInputProps } from "react-native";
+import { useI18n } from "../../i18n";
 import { CONTROL_HEIGHT, TEXT_VARIANTS, useTheme } from "../../theme";
 import { Icon, type IconName } from "../content/Icon";
 import { DetailText } from "../content/ThemedText";
@@ -8,6 +9,9 @@ import { FieldFrame, useFieldStyles, type FieldFrameProps } from "./FieldFrame";
 
 /** Far above every field's own limit, so that a long paste gets an error instead of being cut. */
 const MAX_INPUT_LENGTH = 300;
+
+/** Receives the text input that takes the focus. */
+export const FieldFocusContext = createContext<((field: HostInstance) => void) | null>(null);
 
 export interface TextFieldProps extends TextInputProps, FieldFrameProps {
   ref?: Ref<TextInput>;
@@ -32,6 +36,8 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const { t } = useI18n();
+  const reportFocus = use(FieldFocusContext);
   const { colors, scheme } = useTheme();
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -54,7 +60,13 @@ export function TextField({
           keyboardAppearance={scheme}
           placeholderTextColor={colors.secondaryText}
           style={[styles.input, isLarge && styles.largeInput, { color: colors.text }]}
-          onFocus={() => setIsFocused(true)}
+          inputAccessoryViewButtonLabel={t(
+            inputProps.returnKeyType === "next" ? "common.continue" : "common.done",
+          )}
+          onFocus={(event) => {
+            setIsFocused(true);
+            reportFocus?.(event.target);
+          }}
           onBlur={(event) => {
             setIsFocused(false);
             onBlur?.(event);

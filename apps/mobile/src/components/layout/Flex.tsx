@@ -1,14 +1,7 @@
 import { Children, type PropsWithChildren, type ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import { SPACING } from "../../theme";
-
-const NARROW_WIDTH = 350;
-
-/** True when the window, measured in text units, is below `minWidth`: a small phone or large text. */
-export function useIsNarrow(minWidth: number = NARROW_WIDTH): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < minWidth;
-}
+import { useIsNarrow } from "./useIsNarrow";
 
 interface ColumnProps extends ViewProps {
   gap?: keyof typeof SPACING;

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
-import { FlatList, StyleSheet, type FlatListProps } from "react-native";
+import { FlatList, StyleSheet, type FlatListProps, type ScrollViewProps } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { SPACING } from "../../theme";
 import { Column } from "./Flex";
 import { useScrollProps, type RefreshableProps } from "./useScrollProps";
@@ -7,6 +8,13 @@ import { useScrollProps, type RefreshableProps } from "./useScrollProps";
 interface ListBodyProps<Item> extends Omit<FlatListProps<Item>, "onRefresh">, RefreshableProps {
   /** Content above the rows, which scrolls with them. */
   header: ReactNode;
+}
+
+/** Keeps the first results under a focused search field visible. */
+const RESULT_CLEARANCE = 160;
+
+function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <KeyboardAwareScrollView bottomOffset={RESULT_CLEARANCE} {...props} />;
 }
 
 /** A screen body that is a virtualised list. */
@@ -20,6 +28,7 @@ export function ListBody<Item>({
       initialNumToRender={8}
       maxToRenderPerBatch={4}
       windowSize={5}
+      renderScrollComponent={renderScrollView}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
         <Column gap="md" style={styles.header}>

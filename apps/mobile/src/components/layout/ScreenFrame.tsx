@@ -11,9 +11,9 @@ import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles, SPACING } from "../../theme";
-import { Row } from "./Flex";
+import { ButtonRow } from "../controls/Button";
 
-/** Height of the footer, which rides on the keyboard and so covers the end of the body. */
+/** Height of the footer, which moves up with the keyboard and so covers the end of the body. */
 export const FooterHeightContext = createContext(0);
 
 export interface ScreenFrameProps extends PropsWithChildren {
@@ -36,16 +36,14 @@ export function ScreenFrame({ footer, children }: ScreenFrameProps): ReactElemen
       {footer ? (
         <KeyboardStickyView
           offset={{ opened: tabBarHeight ?? insets.bottom }}
-          style={[isInTab ? styles.tabFooter : styles.stackFooter, { paddingBottom }]}
+          style={[styles.footer, { paddingBottom }]}
         >
-          <Row
-            isWrapping
-            gap="md"
+          <ButtonRow
             style={styles.buttons}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}
-          </Row>
+          </ButtonRow>
         </KeyboardStickyView>
       ) : null}
     </View>
@@ -54,7 +52,6 @@ export function ScreenFrame({ footer, children }: ScreenFrameProps): ReactElemen
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  tabFooter: { backgroundColor: colors.background },
-  stackFooter: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.border },
+  footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.border },
   buttons: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 }));

@@ -28,6 +28,7 @@ export function ScrollBody({
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
+      tabIndex={0}
       bottomOffset={use(FooterHeightContext) + FIELD_CLEARANCE}
       keyboardDismissMode="interactive"
       {...useScrollProps(onRefresh)}

@@ -6,6 +6,7 @@ import { SPACING, useTheme } from "../../theme";
 import { DetailText, ThemedText } from "../content/ThemedText";
 import { Column } from "./Flex";
 import { ScreenFrame, type ScreenFrameProps } from "./ScreenFrame";
+import { useIsNarrow } from "./useIsNarrow";
 
 interface TabScreenLayoutProps extends ScreenFrameProps {
   title: string;
@@ -24,6 +25,7 @@ export function TabScreen({
   children,
 }: TabScreenLayoutProps): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const insets = useSafeAreaInsets();
   return (
     <ScreenFrame footer={footer}>
@@ -33,7 +35,7 @@ export function TabScreen({
       >
         {leading}
         <Column isFlexible>
-          <ThemedText role="heading" variant="title">
+          <ThemedText role="heading" variant={isNarrow ? "heading" : "title"}>
             {title}
           </ThemedText>
           <DetailText maxFontSizeMultiplier={1.4}>{subtitle}</DetailText>
@@ -52,6 +54,6 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingLeft: SPACING.xl,
     paddingRight: SPACING.sm,
-    paddingBottom: SPACING.xs,
+    paddingBottom: SPACING.sm,
   },
 });

@@ -8,18 +8,22 @@ import { useI18n } from "../../i18n";
 import { useIsAppActive } from "../../services/deviceState";
 import { getPlatformAdapters } from "../../services/platformAdapters";
 import { createThemedStyles, SPACING } from "../../theme";
-import { Button } from "../controls/Button";
+import { Button, ButtonRow } from "../controls/Button";
 import { IconButton } from "../controls/IconButton";
 import { EmptyState } from "../feedback/EmptyState";
-import { Column, Row } from "../layout/Flex";
+import { Column } from "../layout/Flex";
 import { TitleBar } from "../layout/StackScreen";
 import { Viewfinder } from "./Viewfinder";
+
+const UNCERTAIN_BARCODE_DELAY_MS = 800;
 
 export interface ScanTarget {
   title: string;
   instruction: string;
   /** A barcode that does not parse as valid is ignored, and scanning continues. */
   parseBarcode: (text: string) => { kind: "valid"; value: string } | { kind: "invalid" };
+  /** When false for a value, the scanner waits briefly for a better barcode on the same label. */
+  isCertain?: (value: string) => boolean;
 }
 
 interface BarcodeScannerProps extends ScanTarget {
@@ -32,6 +36,7 @@ export function BarcodeScanner({
   title,
   instruction,
   parseBarcode,
+  isCertain,
   onResult,
   onManualEntry,
   onClose,
@@ -44,11 +49,19 @@ export function BarcodeScanner({
   const isAppActive = useIsAppActive();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const hasResult = useRef(false);
+  const firstReadTimeMs = useRef<number>(undefined);
 
   // The camera reports a barcode in every frame that shows it.
   function acceptBarcode(text: string): void {
     const barcode = parseBarcode(text);
     if (hasResult.current || barcode.kind === "invalid") return;
+    firstReadTimeMs.current ??= Date.now();
+    if (
+      isCertain?.(barcode.value) === false &&
+      Date.now() - firstReadTimeMs.current < UNCERTAIN_BARCODE_DELAY_MS
+    )
+      return;
+
     hasResult.current = true;
     void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
     onResult(barcode.value);
@@ -84,7 +97,7 @@ export function BarcodeScanner({
           </ScrollView>
         )}
       </Column>
-      <Row isWrapping gap="md" style={styles.buttons}>
+      <ButtonRow style={styles.buttons}>
         {status === "granted" && (
           <Button
             isSecondary
@@ -100,7 +113,7 @@ export function BarcodeScanner({
           label={t("scanner.manualEntry")}
           onPress={onManualEntry}
         />
-      </Row>
+      </ButtonRow>
     </View>
   );
 }

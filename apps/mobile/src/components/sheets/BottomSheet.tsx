@@ -1,5 +1,6 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Modal, Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -7,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useI18n } from "../../i18n";
 import { createThemedStyles, FIXED_COLORS, RADIUS, SPACING } from "../../theme";
 import { ThemedText } from "../content/ThemedText";
+import { ButtonRow } from "../controls/Button";
 import { IconButton } from "../controls/IconButton";
 import { Row } from "../layout/Flex";
 
@@ -33,6 +35,7 @@ export function BottomSheet({
   const { t } = useI18n();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
   const offset = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset]);
@@ -47,6 +50,7 @@ export function BottomSheet({
 
   return (
     <Modal
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -92,23 +96,11 @@ export function BottomSheet({
               </View>
             </GestureDetector>
             {children}
-            {footer ? (
-              <Row isWrapping gap="md" style={styles.content}>
-                {footer}
-              </Row>
-            ) : null}
+            {footer ? <ButtonRow style={styles.footer}>{footer}</ButtonRow> : null}
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
-  );
-}
-
-export function SheetBody({ children }: PropsWithChildren): ReactElement {
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles().content}>
-      {children}
-    </ScrollView>
   );
 }
 
@@ -131,10 +123,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.border,
   },
   header: { paddingLeft: SPACING.lg, paddingRight: 6, paddingVertical: SPACING.xs },
-  content: {
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.lg,
-  },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
 }));

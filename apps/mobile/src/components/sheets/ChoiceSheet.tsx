@@ -56,6 +56,7 @@ export function ChoiceRow({
         {choice.subtitle ? <DetailText>{choice.subtitle}</DetailText> : null}
       </Column>
       {isSelected && <Icon name="checkmark-circle" color="primary" />}
+      {!isSelected && !choice.trailingText && <Icon name="ellipse-outline" color="inputBorder" />}
       {choice.trailingText ? (
         <ThemedText variant="bodyBold" isTabular>
           {choice.trailingText}

@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { useI18n } from "../../i18n";
 import { ThemedText } from "../content/ThemedText";
 import { Button } from "../controls/Button";
-import { BottomSheet, SheetBody } from "./BottomSheet";
+import { BottomSheet } from "./BottomSheet";
+import { SheetBody } from "./SheetBody";
 
 interface ConfirmSheetProps {
   title: string;

@@ -2,7 +2,8 @@ import { useState, type ReactElement } from "react";
 import { useI18n } from "../../i18n";
 import { Button } from "../controls/Button";
 import { TextField } from "../fields/TextField";
-import { BottomSheet, SheetBody } from "./BottomSheet";
+import { BottomSheet } from "./BottomSheet";
+import { SheetBody } from "./SheetBody";
 
 const MAX_NAME_LENGTH = 60;
 

@@ -55,3 +55,7 @@ export function createCalculatorSchema(
       carrierFees: readAmountField(carrierFees, locale),
     }));
 }
+
+export function listValueFieldNames({ items }: CalculatorValues): `items.${number}.value`[] {
+  return items.map((_, index) => `items.${index}.value` as const);
+}

@@ -1,4 +1,4 @@
-import { declarationContentSchema, normalizeIdentifier, type DeclarationContent } from "@tiba/core";
+import { storedDeclarationSchema, normalizeIdentifier, type DeclarationContent } from "@tiba/core";
 import { createFilingService, type StoredFiling } from "../filings";
 import { declarationValuesSchema, type DeclarationValues } from "./declarationForm";
 
@@ -9,7 +9,7 @@ export const declarationService = createFilingService({
   path: "/declarations",
   officialUrl: "https://allindonesia.imigrasi.go.id",
   formSchema: declarationValuesSchema,
-  contentSchema: declarationContentSchema,
+  contentSchema: storedDeclarationSchema,
 });
 
 /** Formats "ga875" as "GA 875". */

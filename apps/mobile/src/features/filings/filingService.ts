@@ -7,17 +7,20 @@ import {
   revertToDraft,
   type Filing,
 } from "@tiba/core";
+import type { AxiosRequestConfig } from "axios";
 import { randomUUID } from "expo-crypto";
+import { i18n } from "../../i18n";
 import { sendRequest } from "../../services/http/httpClient";
 import {
   hasErrorKind,
   RequestError,
   type RequestErrorKind,
 } from "../../services/http/requestError";
+import { showSnackbar } from "../../services/snackbar";
 import type { RecordStore } from "../../services/storage/recordStore";
 import { createFilingStore, type FilingStoreOptions, type StoredFiling } from "./filingStore";
 
-/** Problems with which our API turns a request away before it contacts the customs service. */
+/** Problems with which our API rejects a request before it contacts the customs service. */
 const NOT_FORWARDED_KINDS: RequestErrorKind[] = [
   "invalid-request",
   "payload-too-large",
@@ -47,7 +50,7 @@ export function createFilingService<Form, Content>({
   Content
 > {
   const store = createFilingStore(storeOptions);
-  const submissionsByKey = new Map<string, Promise<void>>();
+  const requestsByKey = new Map<string, Promise<void>>();
 
   /** Stores the result of `applyTransition`, if the record is still in `expectedState`. */
   function storeTransition(
@@ -62,28 +65,44 @@ export function createFilingService<Form, Content>({
     );
   }
 
-  /** `revertingKinds` are the errors of this request which prove that customs lacks the record. */
-  async function requestResult(
+  /** Sends the request and stores its result. `revertingKinds` prove that customs lacks the record. */
+  async function storeResponse(
     recordKey: string,
-    method: "GET" | "POST",
+    config: AxiosRequestConfig,
     revertingKinds: RequestErrorKind[],
   ): Promise<void> {
-    const filing = store.getRecords().get(recordKey);
-    if (filing?.state !== "submitted") return;
-    const { id, content } = filing;
     try {
-      const { data } = await sendRequest(
-        filingResultSchema,
-        method === "POST"
-          ? { method, url: path, data: { id, ...content } }
-          : { url: `${path}/${id}` },
-      );
-      await storeTransition(recordKey, "submitted", (current) => applyFilingResult(current, data));
+      const { data } = await sendRequest(filingResultSchema, config);
+      await storeTransition(recordKey, "submitted", (filing) => applyFilingResult(filing, data));
     } catch (error) {
       if (hasErrorKind(error, ...revertingKinds))
         await storeTransition(recordKey, "submitted", revertToDraft);
       throw error;
     }
+  }
+
+  async function sendRecord(recordKey: string, revertingKinds: RequestErrorKind[]): Promise<void> {
+    const filing = store.getRecords().get(recordKey);
+    if (filing?.state !== "submitted") return;
+    await storeResponse(
+      recordKey,
+      { method: "POST", url: path, data: { id: filing.id, ...filing.content } },
+      revertingKinds,
+    );
+  }
+
+  async function fetchResult(recordKey: string): Promise<void> {
+    const filing = store.getRecords().get(recordKey);
+    if (filing?.state !== "submitted") return;
+    await storeResponse(recordKey, { url: `${path}/${filing.id}` }, ["record-not-found"]);
+  }
+
+  /** A record has one request in flight. A second tap, or a Refresh during a send, joins it. */
+  function joinOrStartRequest(recordKey: string, startRequest: () => Promise<void>): Promise<void> {
+    const request =
+      requestsByKey.get(recordKey) ?? startRequest().finally(() => requestsByKey.delete(recordKey));
+    requestsByKey.set(recordKey, request);
+    return request;
   }
 
   function saveFilingDraft(recordKey: string, form: Form): Promise<boolean> {
@@ -104,31 +123,25 @@ export function createFilingService<Form, Content>({
     await sendRequest(healthSchema, { url: "/health" }).catch(() => {
       throw new RequestError("offline");
     });
-    if (store.getRecords().get(recordKey)?.state !== "draft") return;
-    await storeTransition(recordKey, "draft", (filing) =>
-      markSubmitted({ ...filing, form }, content),
-    );
-    await requestResult(recordKey, "POST", NOT_FORWARDED_KINDS);
+    await storeTransition(recordKey, "draft", (filing) => {
+      // The draft stays editable during the health check, and an edit must not be dropped.
+      if (JSON.stringify(filing.form) === JSON.stringify(form))
+        return markSubmitted(filing, content);
+      showSnackbar({ message: i18n.t("filings.changedWhileSubmitting") });
+      return filing;
+    });
+    await sendRecord(recordKey, NOT_FORWARDED_KINDS);
   }
 
   return {
     store,
     officialUrl,
     saveFilingDraft,
-    submitFiling(recordKey, form, content) {
-      // A second tap joins the submission in flight.
-      const submission =
-        submissionsByKey.get(recordKey) ??
-        performSubmission(recordKey, form, content).finally(() =>
-          submissionsByKey.delete(recordKey),
-        );
-      submissionsByKey.set(recordKey, submission);
-      return submission;
-    },
+    submitFiling: (recordKey, form, content) =>
+      joinOrStartRequest(recordKey, () => performSubmission(recordKey, form, content)),
     // An earlier attempt may have reached customs, so no error of a retry reverts the record.
-    resendFiling: (recordKey) => requestResult(recordKey, "POST", []),
-    refreshFiling: (recordKey) =>
-      requestResult(recordKey, "GET", submissionsByKey.has(recordKey) ? [] : ["record-not-found"]),
+    resendFiling: (recordKey) => joinOrStartRequest(recordKey, () => sendRecord(recordKey, [])),
+    refreshFiling: (recordKey) => joinOrStartRequest(recordKey, () => fetchResult(recordKey)),
     reopenFiling: (recordKey) =>
       storeTransition(recordKey, "rejected", (filing) => reopenRejected(filing, randomUUID())),
   };

@@ -1,7 +1,8 @@
 export { DeviceFields } from "./components/DeviceFields";
 export { FilingCard } from "./components/FilingCard";
 export { FilingDetail } from "./components/FilingDetail";
-export { FilingTicket, PassportRow } from "./components/FilingTicket";
+export { FilingTicket } from "./components/FilingTicket";
+export { PassportRow } from "./components/PassportRow";
 export { PassportField } from "./components/PassportField";
 export { SubmissionErrorNotice } from "./components/SubmissionErrorNotice";
 export * from "./deviceForm";

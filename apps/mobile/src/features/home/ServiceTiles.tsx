@@ -34,7 +34,7 @@ function ServiceTile({
   return (
     <Touchable onPress={() => service.openService(navigation)} style={styles.growing}>
       <Card style={[styles.growing, isVertical ? styles.verticalTile : styles.horizontalTile]}>
-        <IconTile icon={service.icon} tone={service.tone} />
+        <IconTile icon={service.icon} tone={service.tone} size={useIsNarrow() ? 32 : 40} />
         <ThemedText
           variant="smallBold"
           isCentered={isVertical}

@@ -1,6 +1,7 @@
 import {
   getJakartaDate,
   getRegistrationWindow,
+  isArrivalTooFar,
   passportNumberSchema,
   type Locale,
   type RegistrationContent,
@@ -27,7 +28,7 @@ const arrivalDateSchema = z
   .string()
   .min(1, "choiceRequired")
   .refine((date) => date >= getRegistrationWindow(getJakartaDate()).minDate, "arrivalTooOld")
-  .refine((date) => date <= getRegistrationWindow(getJakartaDate()).maxDate, "arrivalTooFar");
+  .refine((date) => !isArrivalTooFar(date), "arrivalTooFar");
 
 export function createRegistrationSchema(
   locale: Locale,

@@ -1,6 +1,4 @@
-import { registrationContentSchema, type RegistrationContent } from "@tiba/core";
-import { randomUUID } from "expo-crypto";
-import type { StackNavigation } from "../../navigation/routes";
+import { storedRegistrationSchema, type RegistrationContent } from "@tiba/core";
 import { createFilingService, type StoredFiling } from "../filings";
 import { registrationValuesSchema, type RegistrationValues } from "./registrationForm";
 
@@ -11,7 +9,7 @@ export const registrationService = createFilingService({
   path: "/imei",
   officialUrl: "https://www.beacukai.go.id/register-imei.html",
   formSchema: registrationValuesSchema,
-  contentSchema: registrationContentSchema,
+  contentSchema: storedRegistrationSchema,
 });
 
 /** The officer scans the QR code to register the device, so it shows before the registration. */
@@ -19,10 +17,4 @@ export function getQrReference(registration: Registration): string | null {
   return registration.state === "draft" || registration.state === "rejected"
     ? null
     : registration.reference;
-}
-
-/** Opens the list of registrations, or the form when there is none yet. */
-export function openImeiRegistration(navigation: StackNavigation): void {
-  if (registrationService.store.getRecords().size > 0) navigation.navigate("Registrations");
-  else navigation.navigate("RegistrationForm", { recordKey: randomUUID() });
 }

@@ -22,3 +22,5 @@ export function useRateHistory({
       (await sendRequest(rateTableSchema, { url: "/rates/history", params: { currency } })).data,
   });
 }
+
+export const OFFICIAL_RATES_URL = "https://fiskal.kemenkeu.go.id/informasi-publik/kurs-pajak";

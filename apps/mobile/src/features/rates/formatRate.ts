@@ -16,7 +16,7 @@ function getQuote({ currency, ratePerUnit }: RateValue): number {
 
 /** Formats as "Rp 16,000.00". */
 export function formatQuote(rate: RateValue, locale: Locale): string {
-  return `Rp ${formatDecimal(getQuote(rate), locale, 2)}`;
+  return `Rp\u00a0${formatDecimal(getQuote(rate), locale, 2)}`;
 }
 
 /** Formats as "USD 1 = Rp 16,000". */

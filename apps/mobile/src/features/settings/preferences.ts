@@ -3,6 +3,7 @@ import { useLayoutEffect } from "react";
 import { useColorScheme } from "react-native";
 import { z } from "zod";
 import { i18n } from "../../i18n";
+import type { PlatformAdapters } from "../../services/platformAdapters";
 import { createValueStore } from "../../services/storage/valueStore";
 import { THEMES, type Theme } from "../../theme";
 
@@ -20,9 +21,13 @@ export const themeSetting = createValueStore({
   defaultValue: "system",
 });
 
-export function usePreferredTheme(): Theme {
+export function usePreferredTheme({ setColorScheme }: PlatformAdapters): Theme {
   const setting = themeSetting.useValue();
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
+  useLayoutEffect(
+    () => setColorScheme(setting === "system" ? "unspecified" : setting),
+    [setting, setColorScheme],
+  );
   return THEMES[setting === "system" ? systemScheme : setting];
 }
 

@@ -6,11 +6,11 @@ import { parcelStore, type SavedParcel } from "./savedParcels";
 
 const REFRESH_CONCURRENCY = 3;
 
-/** Returns the parcels whose status can still change, most recently opened first. */
+/** Returns the parcels whose status can still change, least recently checked first. */
 export function listActiveParcels(): SavedParcel[] {
-  return sortByNewest(parcelStore.getRecords().values(), (parcel) => parcel.lastOpenedAt).filter(
-    ({ lastStatus = "" }) => findParcelStatus(lastStatus)?.nextActor !== "none",
-  );
+  return sortByNewest(parcelStore.getRecords().values(), (parcel) => parcel.lastCheckedAt ?? "")
+    .reverse()
+    .filter(({ lastStatus = "" }) => findParcelStatus(lastStatus)?.nextActor !== "none");
 }
 
 /** Looks up `parcels` until one is rate limited. Resolves with the number that were not refreshed. */

@@ -20,6 +20,7 @@ const savedParcelSchema = z.object({
   label: z.string().optional(),
   /** Code of the current status. It outlives the cached timeline. */
   lastStatus: z.string().optional(),
+  isReleased: z.boolean().optional(),
   lastStatusAt: isoInstantSchema.optional(),
   lastCheckedAt: isoInstantSchema.optional(),
   createdAt: isoInstantSchema,
@@ -50,14 +51,16 @@ export function useSortedParcels(sortField: "createdAt" | "lastOpenedAt"): Saved
 
 /** A lookup that finds nothing erases neither the last status nor the timeline. */
 function applyLookup(parcel: SavedParcel, { shipment, fetchedAt }: ParcelLookup): SavedParcel {
-  const currentEvent = shipment && getClearanceProgress(shipment.events)?.event;
-  if (!shipment || !currentEvent) return { ...parcel, lastCheckedAt: fetchedAt };
+  const progress = shipment && getClearanceProgress(shipment.events);
+  if (!shipment || !progress) return { ...parcel, lastCheckedAt: fetchedAt };
+  const { event: currentEvent, status } = progress;
   const hasChanged =
     currentEvent.statusCode !== parcel.lastStatus || currentEvent.at !== parcel.lastStatusAt;
   return {
     ...parcel,
     lastStatus: currentEvent.statusCode,
     lastStatusAt: currentEvent.at,
+    isReleased: status?.clearanceStage === "released",
     lastCheckedAt: fetchedAt,
     hasUnseenChange: parcel.hasUnseenChange || hasChanged,
     timeline: { shipment, fetchedAt },

@@ -3,12 +3,13 @@ export const attachment = {
   chooseParcel: "Choose the parcel",
   noParcels:
     "Track the parcel and save its number, then attach this estimate. The calculator keeps what you typed.",
-  invitation: "Expected another amount?",
+  invitation: "Have an estimate?",
   attachEstimate: "Attach estimate",
   noEstimates: "You have no saved estimates. Make one, then choose “Attach to a parcel”.",
   attached: "Estimate attached",
   expectedCost: "Expected cost {{amount}} (a simulation)",
   detach: "Detach",
+  detachEstimate: "Detach this estimate",
   detached: "Estimate detached",
 } as const;
 
@@ -22,6 +23,7 @@ export const comparison = {
   estimateColumn: "Estimate",
   assessmentColumn: "Assessed",
   possibleCause: "Possible cause",
+  recordedValue: "Customs recorded {{value}}",
   yourInput: "You entered {{value}} with freight",
   unavailable: {
     title: "Nothing to compare",
@@ -31,7 +33,11 @@ export const comparison = {
   causes: {
     rounding: {
       title: "Matches, apart from rounding",
-      detail: "Tiba rounds each tax up to Rp 1,000. Customs rounds only the duty.",
+      detail: "Tiba rounds each tax up to the next Rp 1,000. Customs rounds only the duty.",
+    },
+    exchangeRate: {
+      title: "The exchange rate may have changed",
+      detail: "Your figures give this bill at the rate of the assessment's week.",
     },
     insurance: {
       title: "Customs may have added the 0.5% default insurance",

@@ -15,7 +15,8 @@ export const calculator = {
   noRates: "No rates saved yet",
   offline: {
     title: "Connect once to get started",
-    message: "The calculator needs this week's rates and tariffs. After that it works offline.",
+    message:
+      "You're offline, and the calculator needs this week's rates and tariffs. After that it works without a connection.",
   },
   goodsValue: "Goods value",
   valueHint: "The price before vouchers, or a gift's market value",
@@ -74,8 +75,7 @@ export const estimate = {
   rateSource: "{{rate}}, valid {{period}}",
   ruleSource: "{{regulation}}, in force since {{date}}",
   unnamedRegulation: "Tariff rule",
-  reliefs:
-    "Not calculated: the reliefs for migrant workers' parcels, hajj pilgrims' parcels and international awards.",
+  reliefs: "Excludes the reliefs for migrant workers, hajj pilgrims and international awards.",
   share: "Share result",
   shareTitle: "Import duty estimate from Tiba",
   saved: "Estimate saved",
@@ -95,7 +95,7 @@ export const steps = {
   roundedUp: "Rounded up",
   rules: {
     customsValue: "Goods, freight and insurance, converted at the weekly customs rate.",
-    duty: "The category's rate on the customs value, rounded up to Rp 1,000.",
+    duty: "The category's rate on the customs value, rounded up to the next Rp 1,000.",
     exempt: "The parcel's value is within the exemption, so the rate is 0%.",
     vat: "Charged on the customs value plus the unrounded duty.",
     incomeTax: "Charged on the same base as VAT, for some categories.",

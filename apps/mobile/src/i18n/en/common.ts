@@ -23,7 +23,7 @@ export const common = {
   rename: "Rename",
   no: "No",
   yes: "Yes",
-  offlineBanner: "Saved parcels and declarations still open.",
+  offlineBanner: "You can still open saved parcels and declarations.",
   openOfficialPage: "Open the official page",
   optional: "Optional",
   refresh: "Refresh",
@@ -38,17 +38,20 @@ export const common = {
 
 export const errors = {
   offline: { title: "You're offline", message: "Connect to the internet and try again." },
-  timeout: { title: "No answer in time", message: "The service is slow right now. Try again." },
+  timeout: {
+    title: "This is taking too long",
+    message: "The service is slow right now. Try again.",
+  },
   unreachable: {
     title: "Can't reach Tiba",
     message:
       "Check your connection. On public Wi-Fi, you may need to sign in to the network first.",
   },
-  refused: { title: "The service refused", message: "It gave no reason." },
+  refused: { title: "Request declined", message: "It gave no reason." },
   rateLimited: { title: "Too many requests", message: "Wait a minute, then try again." },
   notConfigured: {
     title: "This service is not connected",
-    message: "Tiba has no link to it yet. You can use the official page instead.",
+    message: "Use the official page for now.",
   },
   invalid: {
     title: "Some details were not accepted",
@@ -64,12 +67,15 @@ export const errors = {
 
 export const storage = {
   writeFailed: "Couldn't save on this phone. Free up some space and try again.",
+  writeBlocked: "Not saved: it would replace data that can't be opened. See the notice on Home.",
   unreadable_one: "{{count}} saved record can't be opened",
   unreadable_other: "{{count}} saved records can't be opened",
   damaged: "The data is damaged and was left untouched. Everything else still works.",
   newerFormat: "The data comes from a newer version of Tiba. Update the app to open it.",
   keyLost:
     "This phone no longer has the key that protects your earlier declarations and IMEI registrations. What you submitted stays valid at customs.",
+  keyUnavailable:
+    "The phone's secure storage didn't respond. Nothing is lost: close Tiba and open it again.",
   deleteWarning: "Delete what can't be opened? Your other data stays. This can't be undone.",
 } as const;
 

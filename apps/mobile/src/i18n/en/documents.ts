@@ -7,6 +7,7 @@ export const auth = {
   password: "Password",
   showPassword: "Show password",
   hidePassword: "Hide password",
+  checkCredentials: "Check your username and password.",
   passwordNote: "Tiba never stores your password.",
   expired: {
     title: "Your session has ended",

@@ -21,6 +21,7 @@ export const filings = {
     title: "Submit when online",
     message: "Your draft is saved. Tiba won't send it by itself.",
   },
+  changedWhileSubmitting: "You changed the draft, so it wasn't sent. Submit it again.",
   draftSaved: "Draft saved",
   draftNotSaved: "Not saved",
   draftDeleted: "Draft deleted",
@@ -89,7 +90,7 @@ export const declarations = {
     title: "No declarations yet",
     message: "Declare what you bring before you land, and show a QR code at customs.",
   },
-  windowNote: "You can submit up to 3 days before you land. One declaration covers your family.",
+  windowNote: "You can submit from 3 days before you land. One declaration covers your family.",
   itemCount_one: "{{count}} item",
   itemCount_other: "{{count}} items",
   deviceCount_one: "{{count}} device",
@@ -97,7 +98,7 @@ export const declarations = {
   progress: "Step {{stepNumber}} of {{stepCount}}",
   steps: {
     traveller: { name: "Traveller", question: "Who is arriving?" },
-    family: { name: "Family", question: "Who travels with you?" },
+    family: { name: "Family", question: "Who is with you?" },
     goods: { name: "Goods", question: "What are you bringing?" },
     devices: { name: "Devices", question: "Any phone to register?" },
     review: { name: "Review", question: "Check and submit" },
@@ -120,7 +121,7 @@ export const declarations = {
   addFamilyMember: "Add a family member",
   removeFamilyMember: "Remove a family member",
   travellingAlone: "Travelling alone",
-  groupSize: "{{personCount}} people, with you",
+  groupSize: "{{personCount}} people, including you",
   familyNote: "Count the family members who arrive with you, but not yourself.",
   goodsIntro:
     "Add what you bought or were given abroad. If there is nothing, just answer the two questions.",
@@ -140,7 +141,7 @@ export const declarations = {
       "Also fish, animal and plant products, narcotics, explosives, pornography, or more than 200 cigarettes, 25 cigars, 100 g of tobacco or 1 litre of alcohol.",
   },
   cashOverLimit: {
-    label: "Cash over the limit",
+    label: "Cash of Rp 100 million or more",
     question: "Cash worth Rp 100 million or more?",
     detail: "In any currency, including cheques and other payment instruments.",
   },

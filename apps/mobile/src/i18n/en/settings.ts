@@ -56,7 +56,7 @@ export const glossary = {
   lartas: {
     term: "Lartas",
     meaning:
-      "Prohibited or restricted goods. They need a permit from another agency before release.",
+      "Prohibited and restricted goods. Prohibited ones can't be imported; restricted ones need a permit from another agency.",
   },
 } as const;
 

@@ -7,8 +7,9 @@ export const attachment = {
   attachEstimate: "Kaitkan perkiraan",
   noEstimates: "Belum ada perkiraan tersimpan. Buat dulu, lalu pilih “Kaitkan ke paket”.",
   attached: "Perkiraan dikaitkan",
-  expectedCost: "Perkiraan biaya {{amount}} (simulasi)",
+  expectedCost: "Perkiraan tagihan {{amount}} (simulasi)",
   detach: "Lepaskan",
+  detachEstimate: "Lepaskan perkiraan ini",
   detached: "Perkiraan dilepas",
 };
 
@@ -22,6 +23,7 @@ export const comparison = {
   estimateColumn: "Perkiraan",
   assessmentColumn: "Penetapan",
   possibleCause: "Kemungkinan penyebab",
+  recordedValue: "Bea Cukai mencatat {{value}}",
   yourInput: "Isian Anda {{value}} termasuk ongkir",
   unavailable: {
     title: "Belum bisa dibandingkan",
@@ -33,6 +35,10 @@ export const comparison = {
       title: "Sesuai, hanya beda pembulatan",
       detail:
         "Tiba membulatkan tiap pajak ke atas ke ribuan rupiah. Bea Cukai hanya membulatkan bea masuk.",
+    },
+    exchangeRate: {
+      title: "Kursnya mungkin sudah berubah",
+      detail: "Angka Anda menghasilkan tagihan ini dengan kurs pada minggu penetapan.",
     },
     insurance: {
       title: "Mungkin ditambah asuransi standar 0,5%",
@@ -51,10 +57,10 @@ export const comparison = {
     value: {
       title: "Mungkin dinilai sekitar {{value}} termasuk ongkir",
       detail:
-        "Bea Cukai bisa menetapkan nilai sendiri dan tidak memperhitungkan voucer. Kurs minggu yang berbeda juga berpengaruh.",
+        "Bea Cukai bisa menetapkan nilai sendiri dan tidak memperhitungkan voucer. Perbedaan kurs mingguan juga berpengaruh.",
     },
     unexplained: {
-      title: "Tidak ada satu penyebab yang cocok",
+      title: "Penyebabnya belum jelas",
       detail:
         "Mungkin ada beberapa perbedaan sekaligus. Minta surat penetapan (SPPBMCP) ke jasa kiriman untuk melihat rinciannya.",
     },
@@ -76,8 +82,8 @@ export const objection = {
 };
 
 export const paymentCheck = {
-  title: "Cek permintaan bayar",
-  open: "Cek permintaannya",
+  title: "Cek tagihan paket",
+  open: "Cek tagihannya",
   introduction: "Ada yang meminta Anda membayar paket? Cocokkan dulu dengan data Bea Cukai.",
   waybillPlaceholder: "Jika Anda diberi nomornya",
   amount: "Jumlah yang diminta",
@@ -95,7 +101,7 @@ export const paymentCheck = {
   },
   submit: "Cek",
   result: "Hasil pengecekan",
-  call: "Telepon pusat kontak",
+  call: "Telepon Bea Cukai",
   verdicts: {
     doNotPay: {
       title: "Jangan bayar",
@@ -120,12 +126,12 @@ export const paymentCheck = {
     belowAssessment: {
       title: "Lebih kecil {{difference}} dari penetapan {{total}}",
       message:
-        "Jumlah saja tidak membuktikan siapa penagihnya. Pastikan penerima dana lewat saluran resmi jasa kiriman.",
+        "Nominal saja bukan bukti tagihan ini resmi. Konfirmasi rekening tujuan lewat saluran resmi jasa kiriman.",
     },
     equalsAssessment: {
       title: "Sama dengan penetapan {{total}}",
       message:
-        "Jumlah saja tidak membuktikan siapa penagihnya. Pastikan penerima dana lewat saluran resmi jasa kiriman.",
+        "Nominal saja bukan bukti tagihan ini resmi. Konfirmasi rekening tujuan lewat saluran resmi jasa kiriman.",
     },
   },
 };

@@ -16,7 +16,8 @@ export const calculator = {
   noRates: "Belum ada kurs tersimpan",
   offline: {
     title: "Sambungkan ke internet dulu",
-    message: "Kalkulator perlu kurs dan tarif minggu ini. Setelah itu bisa dipakai offline.",
+    message:
+      "Anda sedang offline, dan kalkulator perlu kurs serta tarif minggu ini. Setelah itu bisa dipakai tanpa internet.",
   },
   goodsValue: "Harga barang",
   valueHint: "Harga sebelum voucer, atau harga pasar untuk hadiah",
@@ -94,13 +95,14 @@ export const estimate = {
 
 export const steps = {
   title: "Cara menghitungnya",
-  roundedUp: "Dibulatkan",
+  roundedUp: "Dibulatkan ke atas",
   rules: {
     customsValue: "Harga barang, ongkos kirim, dan asuransi, dikalikan kurs pajak mingguan.",
     duty: "Tarif kategori dikalikan nilai pabean, dibulatkan ke atas ke ribuan rupiah.",
     exempt: "Nilai kiriman masih dalam batas pembebasan, jadi tarifnya 0%.",
     vat: "Dihitung dari nilai pabean ditambah bea masuk sebelum pembulatan.",
     incomeTax: "Dasarnya sama dengan PPN, dan hanya untuk kategori tertentu.",
-    total: "Bea Cukai hanya membulatkan bea masuk, jadi tagihan bisa lebih rendah hingga Rp 2.000.",
+    total:
+      "Bea Cukai hanya membulatkan bea masuk, jadi tagihan bisa sedikit lebih rendah (selisih maksimal Rp 2.000).",
   },
 };

@@ -50,7 +50,7 @@ export const errors = {
   },
   notConfigured: {
     title: "Layanan ini belum terhubung",
-    message: "Tiba belum tersambung ke layanan ini. Anda bisa memakai situs resminya.",
+    message: "Untuk sementara, gunakan situs resminya.",
   },
   invalid: {
     title: "Ada data yang tidak diterima",
@@ -58,7 +58,7 @@ export const errors = {
   },
   unavailable: {
     title: "Layanan sedang bermasalah",
-    message: "Silakan ulangi dalam beberapa menit.",
+    message: "Tunggu beberapa menit, lalu coba lagi.",
   },
   crash: {
     title: "Terjadi kesalahan",
@@ -69,12 +69,16 @@ export const errors = {
 
 export const storage = {
   writeFailed: "Gagal menyimpan di ponsel ini. Kosongkan sebagian penyimpanan, lalu coba lagi.",
+  writeBlocked:
+    "Tidak disimpan agar tidak menimpa data yang tidak bisa dibuka. Lihat pemberitahuan di Beranda.",
   unreadable_one: "{{count}} data tersimpan tidak bisa dibuka",
   unreadable_other: "{{count}} data tersimpan tidak bisa dibuka",
   damaged: "Datanya rusak dan dibiarkan apa adanya. Data lain tetap bisa dipakai.",
   newerFormat: "Data ini dibuat oleh Tiba versi lebih baru. Perbarui aplikasi untuk membukanya.",
   keyLost:
     "Kunci pelindung deklarasi dan pendaftaran IMEI lama Anda sudah tidak ada di ponsel ini. Yang sudah dikirim tetap berlaku di Bea Cukai.",
+  keyUnavailable:
+    "Penyimpanan aman ponsel tidak merespons. Data tidak hilang: tutup Tiba, lalu buka lagi.",
   deleteWarning:
     "Hapus data yang tidak bisa dibuka? Data lain tetap ada. Tindakan ini tidak bisa dibatalkan.",
 };

@@ -7,6 +7,7 @@ export const auth = {
   password: "Kata sandi",
   showPassword: "Tampilkan kata sandi",
   hidePassword: "Sembunyikan kata sandi",
+  checkCredentials: "Periksa nama pengguna dan kata sandi.",
   passwordNote: "Tiba tidak menyimpan kata sandi Anda.",
   expired: { title: "Sesi Anda berakhir", message: "Masuk lagi untuk melanjutkan." },
 };

@@ -80,7 +80,7 @@ export const parcelStatuses = {
     title: "Sudah keluar dari gudang",
     nextStep: "Pantau pengantarannya lewat {{carrier}}.",
   },
-  "409": { title: "Tagihan lewat tempo sudah lunas", nextStep: ASK_DELIVERY },
+  "409": { title: "Tunggakan sudah lunas", nextStep: ASK_DELIVERY },
   "413": { title: "Disetujui keluar, bebas bea dan pajak", nextStep: ASK_DELIVERY },
   "414": { title: "Disetujui keluar", nextStep: ASK_DELIVERY },
   "501": { title: "Penetapan menunggu pemindaian", nextStep: WAIT_FOR_SCAN },
@@ -100,7 +100,7 @@ export const parcelStatuses = {
   "918": { title: "Dokumen dibatalkan", nextStep: ASK_WHAT_FOLLOWS },
   "919": {
     title: "Dikirim balik ke luar negeri",
-    nextStep: "Tanyakan alasannya ke {{carrier}} dan pengembalian dana ke penjual.",
+    nextStep: "Tanyakan alasannya ke {{carrier}}, lalu minta pengembalian dana ke penjual.",
   },
   "921": { title: "Wajib mengajukan PPFTZ", nextStep: FILE_NEW_FORM },
 };

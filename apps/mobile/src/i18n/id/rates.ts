@@ -8,7 +8,7 @@ export const rates = {
   showingCache: "Ini kurs yang tersimpan di ponsel.",
   outdated: {
     title: "Kurs ini mungkin sudah tidak berlaku",
-    message: "Tanggalnya {{date}}, sedangkan kurs pajak berganti setiap minggu.",
+    message: "Ini kurs per {{date}}. Kurs pajak berganti setiap minggu.",
   },
   favourites: "Favorit",
   allCurrencies: "Semua mata uang",
@@ -44,7 +44,7 @@ export const currencies = {
   CNY: "Yuan Tiongkok",
   DKK: "Krone Denmark",
   EUR: "Euro",
-  GBP: "Poundsterling Inggris",
+  GBP: "Pound Inggris",
   HKD: "Dolar Hong Kong",
   IDR: "Rupiah",
   INR: "Rupee India",

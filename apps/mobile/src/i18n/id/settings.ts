@@ -61,7 +61,7 @@ export const glossary = {
   lartas: {
     term: "Lartas",
     meaning:
-      "Barang larangan dan pembatasan. Perlu izin dari instansi terkait sebelum bisa dikeluarkan.",
+      "Larangan dan pembatasan. Barang larangan tidak boleh diimpor; barang yang dibatasi perlu izin instansi terkait.",
   },
 };
 

@@ -65,6 +65,24 @@ it("tracks the number inside a FedEx barcode", async () => {
   ]);
 });
 
+it("prefers the waybill to another barcode on the label", async () => {
+  await pressButton("Scan waybill");
+
+  await scanBarcodes(["ORDER-778899", "RR246813576CN"]);
+
+  expect(listRequests("get", "/tracking")[0].url).toBe("/tracking/RR246813576CN");
+});
+
+it("accepts a waybill of unknown format after a second in view", async () => {
+  await pressButton("Scan waybill");
+  await scanBarcodes(["JX1234567890"]);
+
+  await advanceTime(1000);
+  await scanBarcodes(["JX1234567890"]);
+
+  expect(listRequests("get", "/tracking")[0].url).toBe("/tracking/JX1234567890");
+});
+
 it("ignores an EAN-13 before the IMEI", async () => {
   await pressButton("Register IMEI");
   await pressButton("Scan IMEI 1");

@@ -84,6 +84,14 @@ describe("with an encrypted draft", () => {
     ).toBeOnTheScreen();
   });
 
+  it("offers no deletion when secure storage fails once", async () => {
+    SecureStore.getItemAsync.mockRejectedValueOnce(new Error("Simulated keystore failure"));
+
+    await launchApp();
+
+    expect(screen.getByText(/close Tiba and open it again\.$/)).toBeOnTheScreen();
+  });
+
   it("keeps the key when secure storage fails once", async () => {
     const expectedKey = await SecureStore.getItemAsync("encryptionKey");
     SecureStore.getItemAsync.mockRejectedValueOnce(new Error("Simulated keystore failure"));

@@ -23,6 +23,8 @@ const enqueueOperation = pLimit(1);
 /** The storage keys that could not be read. Their values are never overwritten. */
 export const useStorageFaults = create<ReadonlyMap<string, StorageFault>>(() => new Map());
 
+export class OverwriteRefusedError extends Error {}
+
 export function registerStoreLoader(loadStore: StoreLoader): void {
   storeLoaders.push(loadStore);
 }
@@ -44,8 +46,12 @@ export async function enqueueWrite(performWrite: () => Promise<void>): Promise<b
   try {
     await enqueueOperation(performWrite);
     return true;
-  } catch {
-    showSnackbar({ message: i18n.t("storage.writeFailed") });
+  } catch (error) {
+    showSnackbar({
+      message: i18n.t(
+        error instanceof OverwriteRefusedError ? "storage.writeBlocked" : "storage.writeFailed",
+      ),
+    });
     return false;
   }
 }

@@ -54,14 +54,15 @@ export async function encryptText(text: string): Promise<EncryptedText> {
   return { keyId, nonce, ciphertext: bytesToHex(cipher.encrypt(utf8ToBytes(text))) };
 }
 
-/** Returns undefined when the device no longer has the key `keyId`. Throws on a damaged text. */
+/** Resolves with a fault when the key `keyId` is gone or cannot be read now. Throws on a damaged text. */
 export async function decryptText({
   keyId,
   nonce,
   ciphertext,
-}: EncryptedText): Promise<string | undefined> {
-  const encryptionKey = await readEncryptionKey();
-  if (encryptionKey?.keyId !== keyId) return undefined;
-  const cipher = gcm(hexToBytes(encryptionKey.key), hexToBytes(nonce));
-  return bytesToUtf8(cipher.decrypt(hexToBytes(ciphertext)));
+}: EncryptedText): Promise<{ text: string } | { fault: "keyLost" | "keyUnavailable" }> {
+  const [keyRead] = await Promise.allSettled([readEncryptionKey()]);
+  if (keyRead.status === "rejected") return { fault: "keyUnavailable" };
+  if (keyRead.value?.keyId !== keyId) return { fault: "keyLost" };
+  const cipher = gcm(hexToBytes(keyRead.value.key), hexToBytes(nonce));
+  return { text: bytesToUtf8(cipher.decrypt(hexToBytes(ciphertext))) };
 }

@@ -3,7 +3,7 @@ import { decryptText, encryptedTextSchema, encryptText } from "./encryption";
 
 const FORMAT_VERSION = 1;
 
-export type StorageFault = "damaged" | "newerFormat" | "keyLost";
+export type StorageFault = "damaged" | "newerFormat" | "keyLost" | "keyUnavailable";
 
 const versionSchema = z.object({ formatVersion: z.int().positive() });
 const envelopeSchema = z.object({
@@ -27,9 +27,7 @@ export async function decodeRecord<Data>(
     const { data, encrypted } = envelopeSchema.parse(json);
     if (!encrypted) return { data: schema.parse(data) };
     const plaintext = await decryptText(encrypted);
-    return plaintext === undefined
-      ? { fault: "keyLost" }
-      : { data: schema.parse(JSON.parse(plaintext)) };
+    return "fault" in plaintext ? plaintext : { data: schema.parse(JSON.parse(plaintext.text)) };
   } catch {
     return { fault: "damaged" };
   }

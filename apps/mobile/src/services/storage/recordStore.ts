@@ -3,7 +3,12 @@ import type { z } from "zod";
 import { create } from "zustand";
 import { i18n } from "../../i18n";
 import { showSnackbar } from "../snackbar";
-import { enqueueWrite, registerStoreLoader, useStorageFaults } from "./deviceStorage";
+import {
+  enqueueWrite,
+  OverwriteRefusedError,
+  registerStoreLoader,
+  useStorageFaults,
+} from "./deviceStorage";
 import { decodeRecord, encodeRecord } from "./recordCodec";
 
 interface RecordStoreOptions<Data> {
@@ -53,7 +58,9 @@ export function createRecordStore<Data>({
       const nextRecord = getNextRecord(records.get(key));
       if (nextRecord === records.get(key)) return;
       if (useStorageFaults.getState().has(storageKey)) {
-        throw new Error(`An unreadable record must not be overwritten (name=${name})`);
+        throw new OverwriteRefusedError(
+          `An unreadable record must not be overwritten (name=${name})`,
+        );
       }
 
       if (nextRecord === undefined) {

@@ -72,7 +72,7 @@ describe("a bill above the estimate", () => {
     await pressButton("Share message to carrier");
 
     expect(shareSpy.mock.lastCall[0].message).toMatch(
-      /nomor resi EE314159268JP.*tagihan Rp 900\.000.*perkiraan saya Rp 792\.000/s,
+      /nomor resi EE314159268JP.*tagihan Rp\s900\.000.*perkiraan saya Rp\s792\.000/s,
     );
   });
 });
@@ -96,7 +96,7 @@ describe("a payment request for Rp 950,000 on a parcel last seen assessed", () =
     ["We cannot tell", /Billing code/, buildProblem("upstream-timeout")],
     ["We cannot tell", /Billing code/, buildProblem("service-not-configured")],
     ["Customs shows no bill yet", /Billing code/, buildProblem("shipment-not-found")],
-  ])("case %#: says %s", async (expectedVerdict, methodName, response) => {
+  ])("says %s for %s and the response %p", async (expectedVerdict, methodName, response) => {
     await checkRequest(methodName, response);
 
     expect(screen.getByText(expectedVerdict)).toBeOnTheScreen();

@@ -1,12 +1,14 @@
 import { formatFullDate, getJakartaDate, getObjectionDeadline } from "@tiba/core";
 import type { ReactElement } from "react";
-import { Card, Notice, SectionLabel, ThemedText } from "../../../components";
+import { Button, Card, Notice, SectionLabel, ThemedText } from "../../../components";
 import { useI18n } from "../../../i18n";
+import { getPlatformAdapters } from "../../../services/platformAdapters";
 import { EvidenceChecklist } from "../../tracking";
 import { formatObjectionMessage, type ObjectionFacts } from "../objectionMessage";
 
 export function ObjectionGuide(facts: ObjectionFacts): ReactElement {
   const { t, locale } = useI18n();
+  const message = formatObjectionMessage(facts);
   const deadline = getObjectionDeadline(facts.assessment.at);
   const period = deadline < getJakartaDate() ? "closed" : "open";
   return (
@@ -22,8 +24,13 @@ export function ObjectionGuide(facts: ObjectionFacts): ReactElement {
       <SectionLabel>{t("objection.messageTitle")}</SectionLabel>
       <Card>
         <ThemedText selectable variant="small" accessibilityLanguage="id">
-          {formatObjectionMessage(facts)}
+          {message}
         </ThemedText>
+        <Button
+          icon="share-outline"
+          label={t("objection.share")}
+          onPress={() => getPlatformAdapters().shareText(message)}
+        />
       </Card>
     </>
   );

@@ -4,6 +4,7 @@ import {
   BottomSheet,
   Button,
   EmptyState,
+  Notice,
   SheetBody,
   type IconAppearance,
 } from "../../../components";
@@ -57,6 +58,13 @@ export function VerdictSheet({
           title={title}
           message={t(`paymentCheck.verdicts.${verdict.kind}.message`)}
         />
+        {"isPaid" in verdict && verdict.isPaid && (
+          <Notice
+            icon="alert-circle-outline"
+            tone="warning"
+            message={t("tracking.assessment.paid")}
+          />
+        )}
       </SheetBody>
     </BottomSheet>
   );

@@ -1,19 +1,10 @@
-import {
-  compareAssessment,
-  formatMoney,
-  formatRupiah,
-  getAssessment,
-  type AssessedFigures,
-  type Calculation,
-} from "@tiba/core";
+import { formatRupiah, getAssessment } from "@tiba/core";
 import type { ReactElement } from "react";
 import {
-  Button,
   Column,
   DetailText,
   EmptyState,
   GradientCard,
-  IconButton,
   ListRow,
   RowGroup,
   ScrollBody,
@@ -23,46 +14,13 @@ import {
 } from "../../../components";
 import { useI18n } from "../../../i18n";
 import type { StackScreenProps } from "../../../navigation/routes";
-import { getPlatformAdapters } from "../../../services/platformAdapters";
-import { describeGoods, Disclaimer, tariffResource } from "../../calculator";
+import { Disclaimer } from "../../calculator";
 import { parcelStore } from "../../tracking";
 import { attachmentStore, useAttachedCalculation } from "../attachments";
 import { ComparisonTable } from "../components/ComparisonTable";
 import { ObjectionGuide } from "../components/ObjectionGuide";
-import { describeCause, describeDifference } from "../describeComparison";
-import { formatObjectionMessage } from "../objectionMessage";
-
-function PossibleCause({
-  calculation,
-  assessed,
-}: {
-  calculation: Calculation;
-  assessed: AssessedFigures;
-}): ReactElement {
-  const { t, locale } = useI18n();
-  const { input, context } = calculation;
-  // The estimate's own rules come last, so that they win over a current rule of the same date.
-  const tariffRules = [...(tariffResource.useCachedData() ?? []), ...context.tariffRules];
-  const cause = compareAssessment(input, assessed, { ...context, tariffRules });
-  return (
-    <RowGroup>
-      <ListRow
-        icon={cause.kind === "rounding" ? "checkmark-circle-outline" : "bulb-outline"}
-        tone={cause.kind === "rounding" ? "success" : "accent"}
-        title={describeCause(cause, { t, locale })}
-        subtitle={t(`comparison.causes.${cause.kind}.detail`)}
-      />
-      <ListRow
-        icon="calculator-outline"
-        tone="neutral"
-        title={t("comparison.yourInput", {
-          value: formatMoney(calculation.estimate.cifValue, input.currency, locale),
-        })}
-        subtitle={describeGoods(calculation, locale)}
-      />
-    </RowGroup>
-  );
-}
+import { PossibleCause } from "../components/PossibleCause";
+import { describeDifference } from "../describeComparison";
 
 export function AssessmentComparisonScreen({
   route,
@@ -89,7 +47,6 @@ export function AssessmentComparisonScreen({
     );
   }
 
-  const facts = { waybill, assessment, calculation };
   const difference = assessment.total - calculation.estimate.total;
   const detachEstimate = async (): Promise<void> => {
     if (await attachmentStore.deleteWithUndo(parcel.id, t("attachment.detached")))
@@ -97,21 +54,7 @@ export function AssessmentComparisonScreen({
   };
 
   return (
-    <StackScreen
-      title={t("comparison.title")}
-      action={
-        <IconButton icon="unlink-outline" label={t("attachment.detach")} onPress={detachEstimate} />
-      }
-      footer={
-        difference > 0 && (
-          <Button
-            icon="share-outline"
-            label={t("objection.share")}
-            onPress={() => getPlatformAdapters().shareText(formatObjectionMessage(facts))}
-          />
-        )
-      }
-    >
+    <StackScreen title={t("comparison.title")}>
       <ScrollBody>
         <GradientCard gradient="navyGradient" watermark="receipt">
           <Column accessible>
@@ -128,10 +71,21 @@ export function AssessmentComparisonScreen({
         <SectionLabel>{t("comparison.possibleCause")}</SectionLabel>
         <PossibleCause
           calculation={calculation}
-          assessed={{ ...assessment, customsValueUsd: shipment?.customsValueUsd }}
+          assessment={assessment}
+          customsValueUsd={shipment?.customsValueUsd}
         />
         <Disclaimer />
-        {difference > 0 && <ObjectionGuide {...facts} />}
+        {difference > 0 && (
+          <ObjectionGuide waybill={waybill} assessment={assessment} calculation={calculation} />
+        )}
+        <RowGroup>
+          <ListRow
+            icon="unlink-outline"
+            tone="neutral"
+            title={t("attachment.detachEstimate")}
+            onPress={detachEstimate}
+          />
+        </RowGroup>
       </ScrollBody>
     </StackScreen>
   );

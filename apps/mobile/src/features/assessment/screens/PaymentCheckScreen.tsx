@@ -1,7 +1,6 @@
-import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useMutation } from "@tanstack/react-query";
 import { PAYMENT_METHODS, type PaymentMethod } from "@tiba/core";
-import { useMemo, type ReactElement } from "react";
+import { type ReactElement } from "react";
 import { FormProvider, useController, useForm } from "react-hook-form";
 import { Keyboard } from "react-native";
 import {
@@ -20,6 +19,7 @@ import {
   type IconName,
 } from "../../../components";
 import { useI18n } from "../../../i18n";
+import { useLocalizedResolver } from "../../../i18n/useLocalizedResolver";
 import { translateFieldError } from "../../../i18n/fieldErrors";
 import type { StackScreenProps } from "../../../navigation/routes";
 import { VerdictSheet } from "../components/VerdictSheet";
@@ -44,6 +44,7 @@ function PaymentMethodField(): ReactElement {
   return (
     <ScrollAnchor ref={ref}>
       <FieldFrame
+        isGroup
         label={t("paymentCheck.method")}
         error={translateFieldError(fieldState.error?.message, t)}
       >
@@ -68,9 +69,9 @@ function PaymentMethodField(): ReactElement {
 }
 
 export function PaymentCheckScreen({ route }: StackScreenProps<"PaymentCheck">): ReactElement {
-  const { t, locale } = useI18n();
+  const { t } = useI18n();
   const form = useForm({
-    resolver: useMemo(() => standardSchemaResolver(createPaymentRequestSchema(locale)), [locale]),
+    resolver: useLocalizedResolver(createPaymentRequestSchema),
     defaultValues: { waybill: route.params?.waybill ?? "", amount: "", method: "" },
   });
   const {

@@ -13,6 +13,7 @@ import {
   useDisclosure,
 } from "../../../components";
 import { useI18n } from "../../../i18n";
+import { hasErrorKind } from "../../../services/http/requestError";
 import { signInToPortal } from "../api";
 import { usePortalSession } from "../portalSession";
 
@@ -71,7 +72,15 @@ export function SignInForm(): ReactElement {
             />
           }
         />
-        {error && <RequestErrorNotice error={error} officialUrl={OFFICIAL_PORTAL_URL} />}
+        {error && (
+          <RequestErrorNotice
+            error={error}
+            message={
+              hasErrorKind(error, "invalid-credentials") ? t("auth.checkCredentials") : undefined
+            }
+            officialUrl={OFFICIAL_PORTAL_URL}
+          />
+        )}
         <Button label={t("auth.signIn")} isBusy={isPending} onPress={submitForm} />
       </Card>
     </FormProvider>

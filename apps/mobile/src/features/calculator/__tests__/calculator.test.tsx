@@ -71,7 +71,7 @@ it("shares the inputs, figures, rate date and disclaimer", async () => {
   await pressButton("Share result");
 
   expect(shareSpy.mock.lastCall[0].message).toMatch(
-    /Footwear: USD 100.*Total duty and taxes: Rp 792,000.*valid 6–12 Jan 2027.*not binding/s,
+    /Footwear: USD\s100.*Total duty and taxes: Rp\s792,000.*valid 6–12 Jan 2027.*not binding/s,
   );
 });
 

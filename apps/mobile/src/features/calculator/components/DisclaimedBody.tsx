@@ -26,4 +26,6 @@ export function DisclaimedBody({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ pinned: { paddingHorizontal: SPACING.lg, paddingTop: 14 } });
+const styles = StyleSheet.create({
+  pinned: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: 2 },
+});

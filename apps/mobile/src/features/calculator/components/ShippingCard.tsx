@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { ActionLine, AmountField, Card, ColumnGrid } from "../../../components";
 import { useI18n } from "../../../i18n";
-import type { CalculatorValues } from "../calculatorForm";
+import { listValueFieldNames, type CalculatorValues } from "../calculatorForm";
 
 export function ShippingCard(): ReactElement {
   const { t, locale } = useI18n();
@@ -12,7 +12,7 @@ export function ShippingCard(): ReactElement {
 
   async function fillDefaultInsurance(): Promise<void> {
     const { items, freight } = getValues();
-    const valueNames = items.map((_, index) => `items.${index}.value` as const);
+    const valueNames = listValueFieldNames(getValues());
     if (!(await trigger([...valueNames, "freight"], { shouldFocus: true }))) return;
     const insurance = calculateDefaultInsurance(
       items.map((item) => readAmountField(item.value, locale)),
@@ -23,14 +23,20 @@ export function ShippingCard(): ReactElement {
 
   return (
     <Card>
-      <ColumnGrid>
+      <ColumnGrid minWidth={350}>
         <AmountField
           name="freight"
           nextName="insurance"
           label={t("calculator.freight")}
           unit={currency}
+          placeholder="0"
         />
-        <AmountField name="insurance" label={t("calculator.insurance")} unit={currency} />
+        <AmountField
+          name="insurance"
+          label={t("calculator.insurance")}
+          unit={currency}
+          placeholder="0"
+        />
       </ColumnGrid>
       <ActionLine
         text={t("calculator.noInsurance")}

@@ -1,17 +1,20 @@
-import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { formatAmount, type TariffRule } from "@tiba/core";
-import { useEffect, useMemo } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { z } from "zod";
-import { getCurrentLocale, useI18n } from "../../../i18n";
+import { useI18n } from "../../../i18n";
+import { useLocalizedResolver } from "../../../i18n/useLocalizedResolver";
 import type { TabRoutes } from "../../../navigation/routes";
 import { createValueStore } from "../../../services/storage/valueStore";
 import {
   createCalculatorSchema,
+  listValueFieldNames,
   type CalculatorSubmission,
   type CalculatorValues,
 } from "../calculatorForm";
 import { GENERAL_CATEGORY } from "../categories";
+
+type CalculatorForm = UseFormReturn<CalculatorValues, unknown, CalculatorSubmission>;
 
 const lastChoiceStore = createValueStore({
   name: "calculatorChoices",
@@ -27,30 +30,43 @@ export function storeLastChoices({ input }: CalculatorSubmission): void {
 export function useCalculatorForm(
   rules: TariffRule[],
   prefill: TabRoutes["Calculator"],
-): UseFormReturn<CalculatorValues, unknown, CalculatorSubmission> {
+): CalculatorForm {
   const { locale } = useI18n();
   const lastChoices = lastChoiceStore.getValue();
   const initialRule = rules.find((rule) => rule.category === lastChoices.category) ?? rules[0];
+  const category = initialRule?.category ?? GENERAL_CATEGORY;
+  const buildValues = (currency: string, value: string): CalculatorValues => ({
+    currency,
+    items: [{ value, category }],
+    freight: "",
+    insurance: "",
+    carrierFees: "",
+  });
   const form = useForm({
-    resolver: useMemo(() => standardSchemaResolver(createCalculatorSchema(locale)), [locale]),
-    defaultValues: {
-      currency: lastChoices.currency,
-      items: [{ value: "", category: initialRule?.category ?? GENERAL_CATEGORY }],
-      freight: "",
-      insurance: "",
-      carrierFees: "",
-    },
+    resolver: useLocalizedResolver(createCalculatorSchema),
+    defaultValues: buildValues(lastChoices.currency, ""),
+    // The default follows registration order, in which an added item comes after Freight.
+    shouldFocusError: false,
   });
 
-  const { setValue } = form;
+  // Replaces every field, because earlier amounts may be in another currency.
+  const applyPrefill = useEffectEvent((currency: string, value?: string) =>
+    form.reset(buildValues(currency, value ? formatAmount(value, locale) : "")),
+  );
   useEffect(() => {
-    if (!prefill) return;
-    setValue("currency", prefill.currency);
-    if (prefill.value)
-      setValue("items.0.value", formatAmount(prefill.value, getCurrentLocale()), {
-        shouldValidate: true,
-      });
-  }, [prefill, setValue]);
+    if (prefill) applyPrefill(prefill.currency, prefill.value);
+  }, [prefill]);
 
   return form;
+}
+
+export function focusFirstError({ getValues, getFieldState, setFocus }: CalculatorForm): void {
+  const fieldNames = [
+    ...listValueFieldNames(getValues()),
+    "freight",
+    "insurance",
+    "carrierFees",
+  ] as const;
+  const invalidName = fieldNames.find((name) => getFieldState(name).invalid);
+  if (invalidName) setFocus(invalidName);
 }

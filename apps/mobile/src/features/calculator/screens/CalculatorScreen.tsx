@@ -8,14 +8,7 @@ import {
 } from "@tiba/core";
 import type { ReactElement } from "react";
 import { FormProvider, useWatch } from "react-hook-form";
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  OfflineBanner,
-  PendingRequest,
-  TabScreen,
-} from "../../../components";
+import { Button, EmptyState, IconButton, PendingRequest, TabScreen } from "../../../components";
 import { useI18n } from "../../../i18n";
 import {
   useStackNavigation,
@@ -29,7 +22,7 @@ import { CarrierFeesCard } from "../components/CarrierFeesCard";
 import { DisclaimedBody } from "../components/DisclaimedBody";
 import { ItemsCard } from "../components/ItemsCard";
 import { ShippingCard } from "../components/ShippingCard";
-import { storeLastChoices, useCalculatorForm } from "../hooks/useCalculatorForm";
+import { focusFirstError, storeLastChoices, useCalculatorForm } from "../hooks/useCalculatorForm";
 import { useEstimateLauncher } from "../hooks/useEstimateLauncher";
 
 function SavedEstimatesButton(): ReactElement {
@@ -64,10 +57,13 @@ function EnabledCalculator({ rates, rules, prefill }: EnabledCalculatorProps): R
       })
     : t("calculator.failures.missingRate.title");
 
-  const submitForm = form.handleSubmit((submission) => {
-    storeLastChoices(submission);
-    openEstimate(submission);
-  });
+  const submitForm = form.handleSubmit(
+    (submission) => {
+      storeLastChoices(submission);
+      openEstimate(submission);
+    },
+    () => focusFirstError(form),
+  );
 
   return (
     <TabScreen
@@ -112,14 +108,13 @@ export function CalculatorScreen({ route }: TabScreenProps<"Calculator">): React
       action={<SavedEstimatesButton />}
     >
       <DisclaimedBody>
-        <OfflineBanner />
         {hasErrorKind(error, "offline") ? (
           <EmptyState
             icon="cloud-download-outline"
             title={t("calculator.offline.title")}
             message={t("calculator.offline.message")}
           >
-            <Button isSecondary icon="refresh" label={t("common.retry")} onPress={retryRequests} />
+            <Button icon="refresh" label={t("common.retry")} onPress={retryRequests} />
           </EmptyState>
         ) : (
           <PendingRequest error={error} lineCounts={[7, 4, 1]} onRetry={retryRequests} />

@@ -44,7 +44,7 @@ export function EstimateScreen({ route, navigation }: StackScreenProps<"Estimate
   const footer = (
     <>
       {savedEstimate ? (
-        <Button isSecondary icon="pencil-outline" label={renameLabel} onPress={nameSheet.open} />
+        <Button isSecondary icon="create-outline" label={renameLabel} onPress={nameSheet.open} />
       ) : (
         <Button
           isSecondary

@@ -9,6 +9,7 @@ import {
   RowGroupCell,
   StackScreen,
   SwipeToDelete,
+  ThemedText,
   type RowPosition,
 } from "../../../components";
 import { useI18n } from "../../../i18n";
@@ -36,7 +37,11 @@ const SavedEstimateCell = memo(function SavedEstimateCell({
           tone="accent"
           title={name ?? goodsText}
           subtitle={name && goodsText}
-          badge={{ label: formatRupiah(calculation.estimate.total, locale), tone: "accent" }}
+          trailing={
+            <ThemedText variant="bodyBold" isTabular>
+              {formatRupiah(calculation.estimate.total, locale)}
+            </ThemedText>
+          }
           onPress={() => navigation.navigate("Estimate", { estimateId: id, calculation })}
         >
           <DetailText>{formatFullDate(savedAt, locale)}</DetailText>

@@ -9,7 +9,7 @@ import {
   readRawStorage,
   setConnectivity,
 } from "../../../../test/appDriver";
-import { buildProblem, listRequests, mockApi } from "../../../../test/mockApi";
+import { buildProblem, deferResponse, listRequests, mockApi } from "../../../../test/mockApi";
 import { confirmDeclaration } from "../../../../test/userActions";
 
 const REJECTION = [
@@ -60,8 +60,11 @@ it("sends nothing on reconnecting after an offline Submit", async () => {
   expect([...listRequests("get", "/health"), ...listSentBodies()]).toEqual([]);
 });
 
-it("sends nothing when the record cannot be stored first", async () => {
-  failStorageWrites();
+it("sends nothing when the submitted state cannot be stored first", async () => {
+  mockApi.onGet("/health").reply(() => {
+    failStorageWrites();
+    return [200, { status: "ok" }];
+  });
 
   await pressButton("Submit");
 
@@ -114,6 +117,19 @@ describe("after a lost response and a restart", () => {
 
     const [firstBody, ...retryBodies] = listSentBodies();
     expect(retryBodies).toEqual([firstBody, firstBody]);
+  });
+
+  it("does not ask for the state while a retry is in flight", async () => {
+    const sendResponse = deferResponse(mockApi.onPost("/declarations"));
+    await pressButton("Retry");
+    await pressButton("Go back");
+    await pressButton(/Arrives/);
+
+    await pressButton("Refresh");
+    sendResponse(REJECTION);
+    await advanceTime();
+
+    expect(listRequests("get", "/declarations")).toEqual([]);
   });
 
   it("stays unconfirmed when a retry is rate limited", async () => {

@@ -115,16 +115,23 @@ it("shows a failed autosave and keeps the input", async () => {
   expect(screen.getByLabelText("Full name")).toHaveDisplayValue("Siti Nur’aini");
 });
 
-it.each([
-  ["490154203237518", /Family members can add theirs under Register IMEI/],
-  ["35-123456-789012-4", "Another device already has this IMEI"],
-])("answers a second device with IMEI %s: %s", async (imei, expectedText) => {
-  await openDevicesStep();
-  await addDevice("351234567890124");
+describe("with one device", () => {
+  beforeEach(async () => {
+    await openDevicesStep();
+    await addDevice("351234567890124");
+  });
 
-  await addDevice(imei);
+  it("refuses a second device with the same IMEI", async () => {
+    await addDevice("35-123456-789012-4");
 
-  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(screen.getByText("Another device already has this IMEI")).toBeOnTheScreen();
+  });
+
+  it("points family members to Register IMEI at the device limit", async () => {
+    await addDevice("490154203237518");
+
+    expect(screen.getByText(/can add theirs under Register IMEI/)).toBeOnTheScreen();
+  });
 });
 
 it("estimates the duty above the allowance on the review step", async () => {

@@ -4,12 +4,20 @@ import {
   formatWeekdayDate,
   getDeclarationWindow,
   getJakartaDate,
+  isArrivalTooFar,
   MAX_DAYS_BEFORE_ARRIVAL,
   type IsoDate,
 } from "@tiba/core";
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
-import { FieldFrame, Notice, Pill, Row, ScrollAnchor, useDisclosure } from "../../../components";
+import {
+  FieldFrame,
+  Notice,
+  Pill,
+  PillGroup,
+  ScrollAnchor,
+  useDisclosure,
+} from "../../../components";
 import { useI18n } from "../../../i18n";
 import { translateFieldError } from "../../../i18n/fieldErrors";
 import { getPlatformAdapters } from "../../../services/platformAdapters";
@@ -18,7 +26,7 @@ import type { DeclarationValues } from "../declarationForm";
 /** Names the first day to submit, when `arrivalDate` is after the submission window. */
 export function LaterArrivalNotice({ arrivalDate }: { arrivalDate: IsoDate }): ReactElement | null {
   const { t, locale } = useI18n();
-  if (arrivalDate <= getDeclarationWindow(getJakartaDate()).maxDate) return null;
+  if (!isArrivalTooFar(arrivalDate)) return null;
   const date = formatWeekdayDate(addCalendarDays(arrivalDate, -MAX_DAYS_BEFORE_ARRIVAL), locale);
   return (
     <Notice icon="time-outline" tone="warning" message={t("declarations.submitFrom", { date })} />
@@ -43,13 +51,14 @@ export function ArrivalDayField(): ReactElement {
   return (
     <ScrollAnchor ref={ref}>
       <FieldFrame
+        isGroup
         label={label}
         hint={
           value && t("declarations.arrivalInJakarta", { date: formatWeekdayDate(value, locale) })
         }
         error={translateFieldError(fieldState.error?.message, t)}
       >
-        <Row role="radiogroup" aria-label={label} isWrapping gap="sm">
+        <PillGroup label={label}>
           {dates.map((date, index) => (
             <Pill
               key={date}
@@ -60,11 +69,11 @@ export function ArrivalDayField(): ReactElement {
           ))}
           <Pill
             icon="calendar-outline"
-            label={t("declarations.laterDate")}
+            label={value > maxDate ? formatCompactDate(value, locale) : t("declarations.laterDate")}
             isSelected={value > maxDate}
             onPress={picker.open}
           />
-        </Row>
+        </PillGroup>
         <LaterArrivalNotice arrivalDate={value} />
       </FieldFrame>
       {picker.isOpen && (

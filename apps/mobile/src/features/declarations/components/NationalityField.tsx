@@ -22,7 +22,7 @@ function listCountryChoices(locale: Locale): Choice[] {
     return {
       value,
       title,
-      trailingText: value,
+
       sortKey: value === "ID" ? "" : foldSearchText(title),
     };
   }).sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));

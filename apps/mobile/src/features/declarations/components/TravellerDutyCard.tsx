@@ -40,7 +40,9 @@ export function TravellerDutyCard({ values }: { values: DeclarationValues }): Re
         />
         <Divider />
         <ValueRow isTotal label={t("levies.sum")} value={formatRupiah(estimate.total, locale)} />
-        <OutdatedRateNotice rate={{ validFrom: estimate.rateDate }} />
+        <OutdatedRateNotice
+          rate={{ validFrom: estimate.rateDate, validTo: estimate.rateValidTo }}
+        />
         <DetailText variant="caption">{`${t("declarations.allowanceNote")} ${t("calculator.disclaimer")}`}</DetailText>
       </Card>
     </>

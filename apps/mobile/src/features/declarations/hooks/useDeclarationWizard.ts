@@ -1,7 +1,6 @@
-import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { usePreventRemove } from "@react-navigation/native";
-import { getDeclarationWindow, getJakartaDate, type DeclarationContent } from "@tiba/core";
-import { useEffect, useMemo, useState } from "react";
+import { isArrivalTooFar, type DeclarationContent } from "@tiba/core";
+import { useEffect, useState } from "react";
 import {
   useForm,
   useWatch,
@@ -11,6 +10,7 @@ import {
 } from "react-hook-form";
 import { Keyboard } from "react-native";
 import { useI18n } from "../../../i18n";
+import { useLocalizedResolver } from "../../../i18n/useLocalizedResolver";
 import { useStackNavigation } from "../../../navigation/routes";
 import { showSnackbar } from "../../../services/snackbar";
 import { useDraftAutosave, useFilingSubmission } from "../../filings";
@@ -60,10 +60,10 @@ function useErrorRevalidation({ subscribe, getFieldState, trigger }: Declaration
 }
 
 export function useDeclarationWizard(recordKey: string): DeclarationWizard {
-  const { t, locale } = useI18n();
+  const { t } = useI18n();
   const navigation = useStackNavigation();
   const form = useForm({
-    resolver: useMemo(() => standardSchemaResolver(createDeclarationSchema(locale)), [locale]),
+    resolver: useLocalizedResolver(createDeclarationSchema),
     defaultValues: declarationService.store.getRecords().get(recordKey)?.form ?? EMPTY_DECLARATION,
   });
   const stepIndex = useWatch({ control: form.control, name: "stepIndex" });
@@ -88,7 +88,7 @@ export function useDeclarationWizard(recordKey: string): DeclarationWizard {
   });
 
   function submitContent(content: DeclarationContent): void {
-    if (content.arrivalDate > getDeclarationWindow(getJakartaDate()).maxDate)
+    if (isArrivalTooFar(content.arrivalDate))
       showSnackbar({ message: t("validation.arrivalTooFar") });
     else submission.submitDraft(form.getValues(), content);
   }

@@ -67,7 +67,7 @@ export function DeclarationDetailScreen({
       <DeclaredGoods declaration={details} />
       <SectionLabel>{t("declarations.steps.devices.name")}</SectionLabel>
       <DeclaredDevices declaration={details} />
-      {/* A copy of an unconfirmed declaration invites filing it twice. */}
+      {/* A copy of an unconfirmed declaration can cause a duplicate submission. */}
       {state !== "unconfirmed" && (
         <RowGroup>
           <ListRow

@@ -31,7 +31,11 @@ function summarizeDeclaration(declaration: Declaration, t: TFunction): string {
   if (declaration.state === "draft")
     return t("declarations.progress", { stepNumber: stepIndex + 1, stepCount: STEP_NAMES.length });
   if (declaration.state === "rejected" && declaration.rejectReason) return declaration.rejectReason;
-  return `${t("declarations.itemCount", { count: items.length })} · ${t("declarations.deviceCount", { count: devices.length })}`;
+  const counts = [
+    items.length > 0 && t("declarations.itemCount", { count: items.length }),
+    devices.length > 0 && t("declarations.deviceCount", { count: devices.length }),
+  ];
+  return counts.filter(Boolean).join(" · ") || t("declarations.noItems");
 }
 
 const DeclarationCell = memo(function DeclarationCell({

@@ -10,6 +10,7 @@ import {
   StackScreen,
   StepBar,
   ThemedText,
+  useAnnouncement,
 } from "../../../components";
 import { useI18n } from "../../../i18n";
 import type { StackScreenProps } from "../../../navigation/routes";
@@ -43,6 +44,8 @@ export function DeclarationWizardScreen({
     stepNumber: stepIndex + 1,
     stepCount: STEP_NAMES.length,
   });
+  const question = t(`declarations.steps.${stepName}.question`);
+  useAnnouncement(`${progressText}. ${question}`);
 
   const backButton = stepIndex > 0 && (
     <Button isSecondary label={t("common.back")} onPress={() => openStep(stepIndex - 1)} />
@@ -82,7 +85,7 @@ export function DeclarationWizardScreen({
               )}
             </Row>
             <ThemedText role="heading" variant="title">
-              {t(`declarations.steps.${stepName}.question`)}
+              {question}
             </ThemedText>
           </Column>
           {stepName === "traveller" && <TravellerStep />}

@@ -10,6 +10,7 @@ import {
   Row,
   ThemedText,
   Touchable,
+  useAnnouncement,
 } from "../../../components";
 import { useI18n } from "../../../i18n";
 import type { DeclarationValues } from "../declarationForm";
@@ -37,6 +38,7 @@ export function FamilyStep(): ReactElement {
   const { value: familyCount, onChange } = useController<DeclarationValues, "familyCount">({
     name: "familyCount",
   }).field;
+  useAnnouncement(familyCount > 0 ? String(familyCount) : undefined);
   return (
     <>
       <Card>
@@ -50,7 +52,7 @@ export function FamilyStep(): ReactElement {
             isDisabled={familyCount === 0}
             onPress={() => onChange(familyCount - 1)}
           />
-          <Column accessible isFlexible aria-live="polite">
+          <Column accessible isFlexible>
             <ThemedText variant="metric" isCentered>
               {familyCount}
             </ThemedText>

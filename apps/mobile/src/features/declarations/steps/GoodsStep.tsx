@@ -9,7 +9,7 @@ import {
   FieldFrame,
   FormTextField,
   Pill,
-  Row,
+  PillGroup,
   ScrollAnchor,
   ThemedText,
 } from "../../../components";
@@ -63,7 +63,7 @@ function YesNoQuestion({ name }: { name: "restrictedGoods" | "cashOverLimit" }):
           error={translateFieldError(fieldState.error?.message, t)}
           hint={value ? t("declarations.redChannelHint") : undefined}
         >
-          <Row role="radiogroup" aria-label={question} gap="md">
+          <PillGroup label={question}>
             {[true, false].map((option) => (
               <Pill
                 key={String(option)}
@@ -74,7 +74,7 @@ function YesNoQuestion({ name }: { name: "restrictedGoods" | "cashOverLimit" }):
                 onPress={() => onChange(option)}
               />
             ))}
-          </Row>
+          </PillGroup>
         </FieldFrame>
       </Card>
     </ScrollAnchor>

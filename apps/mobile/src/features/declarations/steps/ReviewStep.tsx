@@ -47,6 +47,7 @@ export function ReviewStep({ onEdit }: ReviewStepProps): ReactElement {
   return (
     <>
       <LaterArrivalNotice arrivalDate={values.arrivalDate} />
+      <TravellerDutyCard values={values} />
       <ReviewHeading stepName="traveller" onEdit={onEdit} />
       <Card>
         <ValueRow label={t("declarations.fullName")} value={values.fullName.trim()} />
@@ -78,7 +79,6 @@ export function ReviewStep({ onEdit }: ReviewStepProps): ReactElement {
       <DeclaredGoods declaration={values} />
       <ReviewHeading stepName="devices" onEdit={onEdit} />
       <DeclaredDevices declaration={values} />
-      <TravellerDutyCard values={values} />
     </>
   );
 }

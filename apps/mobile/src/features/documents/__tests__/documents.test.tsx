@@ -11,7 +11,7 @@ import {
   readRawStorage,
   setAppState,
 } from "../../../../test/appDriver";
-import { buildProblem, listRequests, mockApi } from "../../../../test/mockApi";
+import { buildProblem, deferResponse, listRequests, mockApi } from "../../../../test/mockApi";
 import { signInAs } from "../../../../test/userActions";
 
 const FORMATTED_NUMBER = "040320-123456-20270108-000214";
@@ -32,14 +32,6 @@ function buildDocument(overrides) {
 async function openDocuments() {
   await launchApp();
   await pressButton("Document Status");
-}
-
-/** Leaves the next list request unanswered, and returns the function that answers it. */
-function deferListResponse() {
-  let sendResponse;
-  const response = new Promise((resolve) => (sendResponse = resolve));
-  mockApi.onGet("/documents").reply(() => response);
-  return sendResponse;
 }
 
 async function returnToForegroundAt(time) {
@@ -80,21 +72,18 @@ it("keeps the session when the device clock is a day ahead", async () => {
 it.each([
   ["documents", [200, [buildDocument()]]],
   ["a 401", buildProblem("unauthorized")],
-])(
-  "discards %s that arrive for the first account after a second has signed in",
-  async (_description, response) => {
-    const sendResponse = deferListResponse();
-    await signInAs("first");
-    await pressButton("Sign out");
-    mockApi.onGet("/documents").reply(200, []);
-    await signInAs("second");
+])("discards %s from a session that has ended", async (_description, response) => {
+  const sendResponse = deferResponse(mockApi.onGet("/documents"));
+  await signInAs("first");
+  await pressButton("Sign out");
+  mockApi.onGet("/documents").reply(200, []);
+  await signInAs("first");
 
-    sendResponse(response);
-    await advanceTime();
+  sendResponse(response);
+  await advanceTime();
 
-    expect(screen.getByText("0 documents")).toBeOnTheScreen();
-  },
-);
+  expect(screen.getByText("0 documents")).toBeOnTheScreen();
+});
 
 describe("when signed in", () => {
   beforeEach(() => signInAs("first"));
@@ -169,7 +158,7 @@ describe("when signed in", () => {
     "shows no cached document to account %s after Sign out",
     async (userId) => {
       await pressButton("Sign out");
-      deferListResponse();
+      deferResponse(mockApi.onGet("/documents"));
 
       await signInAs(userId);
 

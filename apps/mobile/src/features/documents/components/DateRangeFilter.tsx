@@ -5,7 +5,7 @@ import {
   Button,
   DateField,
   Pill,
-  Row,
+  PillGroup,
   SheetBody,
   useDisclosure,
 } from "../../../components";
@@ -41,7 +41,7 @@ function DateRangeSheet({
       onClose={onClose}
     >
       <SheetBody>
-        <Row role="radiogroup" aria-label={t("documents.range.title")} isWrapping gap="sm">
+        <PillGroup label={t("documents.range.title")}>
           {PRESET_DAY_COUNTS.map((dayCount) => {
             const preset = getRecentRange(dayCount);
             return (
@@ -53,7 +53,7 @@ function DateRangeSheet({
               />
             );
           })}
-        </Row>
+        </PillGroup>
         <DateField
           label={t("documents.range.from")}
           value={from}

@@ -12,7 +12,7 @@ import {
   Icon,
   ListBody,
   Pill,
-  PillScroller,
+  PillGroup,
   Row,
   SearchInput,
   TextButton,
@@ -72,7 +72,7 @@ export function DocumentList({ session, filter, onFilterChange }: DocumentListPr
         <TextButton label={t("auth.signOut")} onPress={() => endPortalSession("signOut")} />
       </Row>
       <SearchInput label={t("documents.search")} value={query} onChangeText={setQuery} />
-      <PillScroller label={t("documents.type")}>
+      <PillGroup label={t("documents.type")}>
         {DOCUMENT_TYPES.map((type) => (
           <Pill
             key={type}
@@ -81,7 +81,7 @@ export function DocumentList({ session, filter, onFilterChange }: DocumentListPr
             onPress={() => onFilterChange({ ...filter, type })}
           />
         ))}
-      </PillScroller>
+      </PillGroup>
       <Row isSpread isWrapping gap="sm">
         <DateRangeFilter
           range={filter}

@@ -26,12 +26,16 @@ const TONE_ICONS: Partial<Record<Tone, IconName>> = {
   danger: "close-circle-outline",
 };
 
-function buildHistoryEntry(entry: DocumentHistoryEntry, { t, locale }: Translator): TimelineEntry {
+function buildHistoryEntry(
+  entry: DocumentHistoryEntry,
+  isLatest: boolean,
+  { t, locale }: Translator,
+): TimelineEntry {
   const { label, tone } = getDocumentStatusBadge(entry, t);
   const icon = entry.note ? "mail-outline" : (TONE_ICONS[tone] ?? "document-text-outline");
   return {
     icon,
-    tone,
+    tone: isLatest ? tone : "neutral",
     title: label,
     caption: [formatEventTime(entry.at, locale), entry.statusCode].filter(Boolean).join(" · "),
     note: entry.note,
@@ -74,7 +78,9 @@ function DocumentDetail({
             <DocumentCard document={document} trailing={null} />
             <SectionLabel>{t("documents.history")}</SectionLabel>
             <EventTimeline
-              entries={document.history.map((entry) => buildHistoryEntry(entry, { t, locale }))}
+              entries={document.history.map((entry) =>
+                buildHistoryEntry(entry, entry === document.history.at(-1), { t, locale }),
+              )}
             />
           </>
         )}

@@ -1,4 +1,4 @@
-import { parseImei } from "@tiba/core";
+import { normalizeImei, parseImei } from "@tiba/core";
 import type { ReactElement } from "react";
 import { useFormContext } from "react-hook-form";
 import {
@@ -13,10 +13,11 @@ import { CurrencyButton } from "../../rates";
 
 function ImeiField({
   scanTitle,
+  otherName,
   ...fieldProps
-}: FormTextFieldProps & { scanTitle: string }): ReactElement {
+}: FormTextFieldProps & { scanTitle: string; otherName: string }): ReactElement {
   const { t } = useI18n();
-  const { setValue, setFocus } = useFormContext();
+  const { getValues, setValue, setFocus } = useFormContext();
   const { name } = fieldProps;
   return (
     <FormTextField
@@ -26,6 +27,7 @@ function ImeiField({
           title={scanTitle}
           instruction={t("device.scanInstruction")}
           parseBarcode={parseImei}
+          isCertain={(imei) => imei !== normalizeImei(getValues(otherName))}
           onResult={(imei) => setValue(name, imei, { shouldValidate: true })}
           onManualEntry={() => setFocus(name)}
         />
@@ -43,6 +45,7 @@ export function DeviceFields({ path }: { path: string }): ReactElement {
       <ImeiField
         name={`${path}.imei1`}
         nextName={`${path}.imei2`}
+        otherName={`${path}.imei2`}
         label="IMEI 1"
         hint={t("device.imeiHint")}
         scanTitle={t("device.scan", { name: "IMEI 1" })}
@@ -50,6 +53,7 @@ export function DeviceFields({ path }: { path: string }): ReactElement {
       <ImeiField
         name={`${path}.imei2`}
         nextName={`${path}.brand`}
+        otherName={`${path}.imei1`}
         label={t("device.imei2")}
         placeholder={t("device.imei2Placeholder")}
         hint={t("device.imei2Hint")}

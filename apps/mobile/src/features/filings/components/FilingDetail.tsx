@@ -120,7 +120,7 @@ export function FilingDetail<Form, Content>({
       </>
     ),
     submitted: <Button icon="refresh" {...refreshProps} />,
-    rejected: <Button icon="pencil-outline" label={t("common.edit")} onPress={editRejected} />,
+    rejected: <Button icon="create-outline" label={t("common.edit")} onPress={editRejected} />,
   };
 
   return (

@@ -6,44 +6,14 @@ import {
   DetailText,
   Divider,
   GradientCard,
-  Icon,
   Row,
   ThemedText,
   ToneBadge,
-  Touchable,
-  useDisclosure,
-  ValueRow,
 } from "../../../components";
 import { useI18n } from "../../../i18n";
 import { SPACING } from "../../../theme";
 import { getStateBadge, type DisplayState } from "../filingPresentation";
 import { ReferenceQrCode } from "./ReferenceQrCode";
-
-/** Shows the passport number masked until it is tapped. */
-export function PassportRow({ passportNumber }: { passportNumber: string }): ReactElement {
-  const { t } = useI18n();
-  const visibility = useDisclosure();
-  const maskedNumber = `${passportNumber.slice(0, 1)}••••${passportNumber.slice(5).slice(-3)}`;
-  return (
-    <Touchable
-      aria-label={visibility.isOpen ? undefined : t("filings.showPassport")}
-      onPress={visibility.toggle}
-      style={styles.passportRow}
-    >
-      <Column isFlexible>
-        <ValueRow
-          label={t("filings.passport")}
-          value={visibility.isOpen ? passportNumber : maskedNumber}
-        />
-      </Column>
-      <Icon
-        name={visibility.isOpen ? "eye-off-outline" : "eye-outline"}
-        color="primary"
-        size={18}
-      />
-    </Touchable>
-  );
-}
 
 interface FilingTicketProps extends PropsWithChildren {
   caption: string;
@@ -66,14 +36,12 @@ export function FilingTicket({
     <Card isFlush>
       <GradientCard style={styles.header}>
         <Row isSpread isWrapping gap="sm">
-          <Column style={styles.heading}>
-            <DetailText color="onGradientSecondary">{caption}</DetailText>
-            <ThemedText role="heading" variant="title" color="onGradient">
-              {title}
-            </ThemedText>
-          </Column>
+          <DetailText color="onGradientSecondary">{caption}</DetailText>
           <ToneBadge {...getStateBadge(state, t)} />
         </Row>
+        <ThemedText role="heading" variant="title" color="onGradient">
+          {title}
+        </ThemedText>
       </GradientCard>
       {qrReference !== null && (
         <>
@@ -89,13 +57,6 @@ export function FilingTicket({
 }
 
 const styles = StyleSheet.create({
-  header: { borderRadius: 0 },
-  heading: { flexShrink: 1 },
+  header: { borderRadius: 0, gap: 2 },
   details: { padding: SPACING.lg },
-  passportRow: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.sm,
-    marginVertical: -SPACING.md,
-  },
 });

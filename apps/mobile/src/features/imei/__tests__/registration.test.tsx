@@ -1,6 +1,12 @@
 import { screen } from "@testing-library/react-native";
-import { fillFields, launchApp, pressButton, readRawStorage } from "../../../../test/appDriver";
-import { buildProblem, listRequests, mockApi } from "../../../../test/mockApi";
+import {
+  advanceTime,
+  fillFields,
+  launchApp,
+  pressButton,
+  readRawStorage,
+} from "../../../../test/appDriver";
+import { buildProblem, deferResponse, listRequests, mockApi } from "../../../../test/mockApi";
 import { fillRegistration } from "../../../../test/userActions";
 
 beforeEach(() => {
@@ -26,8 +32,8 @@ describe("a filled form", () => {
 
   it("shows the cost at the airport and after leaving it", () => {
     expect(screen.getAllByText(/^Rp/).map((element) => element.props.children)).toEqual([
-      "Rp 1,058,000",
-      "Rp 2,826,000",
+      "Rp\u00a01,058,000",
+      "Rp\u00a02,826,000",
     ]);
   });
 
@@ -41,6 +47,17 @@ describe("a filled form", () => {
     await pressButton("Submit");
 
     expect(screen.getByText(expectedError)).toBeOnTheScreen();
+  });
+
+  it("is not sent when it is edited during the health check", async () => {
+    const sendHealthResponse = deferResponse(mockApi.onGet("/health"));
+    await pressButton("Submit");
+
+    await fillFields({ Model: "Galaxy S27" });
+    sendHealthResponse([200, { status: "ok" }]);
+    await advanceTime();
+
+    expect(listRequests("post", "/imei")).toEqual([]);
   });
 
   describe("once submitted", () => {

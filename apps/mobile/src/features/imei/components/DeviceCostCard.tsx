@@ -31,7 +31,9 @@ export function DeviceCostCard(): ReactElement | null {
         label={t("imei.costAfterLeaving")}
         value={formatRupiah(lateEstimate.total, locale)}
       />
-      <OutdatedRateNotice rate={{ validFrom: airportEstimate.rateDate }} />
+      <OutdatedRateNotice
+        rate={{ validFrom: airportEstimate.rateDate, validTo: airportEstimate.rateValidTo }}
+      />
       <DetailText variant="caption">{`${t("imei.allowanceNote")} ${t("calculator.disclaimer")}`}</DetailText>
     </Card>
   );

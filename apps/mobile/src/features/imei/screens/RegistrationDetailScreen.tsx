@@ -56,14 +56,6 @@ export function RegistrationDetailScreen({
           message={t("imei.registeredNote")}
         />
       )}
-      {getDisplayState(registration) === "submitted" && (
-        <Notice
-          icon="person-outline"
-          tone="primary"
-          title={t("imei.officer.title")}
-          message={t("imei.officer.message")}
-        />
-      )}
       <FilingTicket
         caption={describeArrival(form.arrivalDate, { t, locale })}
         title={formatDeviceName(device) || t("device.title")}
@@ -83,6 +75,12 @@ export function RegistrationDetailScreen({
       </FilingTicket>
       {getDisplayState(registration) === "submitted" && (
         <>
+          <Notice
+            icon="person-outline"
+            tone="primary"
+            title={t("imei.officer.title")}
+            message={t("imei.officer.message")}
+          />
           <SectionLabel>{t("imei.requirementsTitle")}</SectionLabel>
           <RowGroup>
             {OFFICER_REQUIREMENTS.map(({ name, icon }) => (

@@ -1,6 +1,5 @@
-import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { getJakartaDate, getRegistrationWindow } from "@tiba/core";
-import { useMemo, type ReactElement } from "react";
+import { type ReactElement } from "react";
 import { FormProvider, useController, useForm } from "react-hook-form";
 import {
   Button,
@@ -13,6 +12,7 @@ import {
   StackScreen,
 } from "../../../components";
 import { useI18n } from "../../../i18n";
+import { useLocalizedResolver } from "../../../i18n/useLocalizedResolver";
 import { translateFieldError } from "../../../i18n/fieldErrors";
 import type { StackScreenProps } from "../../../navigation/routes";
 import {
@@ -54,10 +54,10 @@ export function RegistrationFormScreen({
   route,
   navigation,
 }: StackScreenProps<"RegistrationForm">): ReactElement {
-  const { t, locale } = useI18n();
+  const { t } = useI18n();
   const { recordKey } = route.params;
   const form = useForm({
-    resolver: useMemo(() => standardSchemaResolver(createRegistrationSchema(locale)), [locale]),
+    resolver: useLocalizedResolver(createRegistrationSchema),
     defaultValues:
       registrationService.store.getRecords().get(recordKey)?.form ?? EMPTY_REGISTRATION,
   });

@@ -29,17 +29,20 @@ function CurrencySheet(handlers: ChoiceHandlers): ReactElement {
       currency,
     }));
   }, [rates, favourites]);
+  const matchingEntries = useCurrencySearch(entries, query);
 
   return (
     <ChoiceSheet
       title={t("rates.currency")}
       search={{ label: t("rates.search"), value: query, onChangeText: setQuery }}
-      choices={useCurrencySearch(entries, query).map(({ currency }) => ({
-        value: currency,
-        title: currency,
-        subtitle: getCurrencyName(currency, t),
-        leading: <CurrencyFlag currency={currency} />,
-      }))}
+      choices={(matchingEntries.length > 0 ? matchingEntries : [{ currency: "USD" }]).map(
+        ({ currency }) => ({
+          value: currency,
+          title: currency,
+          subtitle: getCurrencyName(currency, t),
+          leading: <CurrencyFlag currency={currency} />,
+        }),
+      )}
       listFooter={
         <Notice
           icon="information-circle-outline"

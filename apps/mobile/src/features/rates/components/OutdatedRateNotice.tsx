@@ -13,7 +13,7 @@ export function OutdatedRateNotice({
   return (
     <Notice
       icon="time-outline"
-      tone="danger"
+      tone="warning"
       title={t("rates.outdated.title")}
       message={t("rates.outdated.message", { date: formatFullDate(rate.validFrom, locale) })}
     />

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { PendingRequest, RequestErrorNotice, ScrollBody, StackScreen } from "../../../components";
 import { useI18n } from "../../../i18n";
-import { rateResource } from "../api";
+import { OFFICIAL_RATES_URL, rateResource } from "../api";
 import { RateList } from "../components/RateList";
 
 export function RatesScreen(): ReactElement {
@@ -16,6 +16,7 @@ export function RatesScreen(): ReactElement {
             error && (
               <RequestErrorNotice
                 error={error}
+                officialUrl={OFFICIAL_RATES_URL}
                 message={t("rates.showingCache")}
                 onRetry={refetch}
               />
@@ -25,7 +26,12 @@ export function RatesScreen(): ReactElement {
         />
       ) : (
         <ScrollBody>
-          <PendingRequest error={error} lineCounts={[1, 4, 12]} onRetry={refetch} />
+          <PendingRequest
+            error={error}
+            officialUrl={OFFICIAL_RATES_URL}
+            lineCounts={[1, 4, 12]}
+            onRetry={refetch}
+          />
         </ScrollBody>
       )}
     </StackScreen>

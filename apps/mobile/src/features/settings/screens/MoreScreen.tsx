@@ -34,6 +34,12 @@ export function MoreScreen(): ReactElement {
               onPress={() => openService(navigation)}
             />
           ))}
+          <ListRow
+            icon="shield-outline"
+            tone="warning"
+            title={t("paymentCheck.title")}
+            onPress={() => navigation.navigate("PaymentCheck")}
+          />
         </RowGroup>
         <SectionLabel>{t("settings.title")}</SectionLabel>
         <RowGroup>

@@ -18,7 +18,10 @@ async function cacheTimeline() {
 }
 
 it.each([
-  [["100", "305"], /Your turn for 3 days\. Send the invoice and proof of payment to Pos Indonesia/],
+  [
+    ["100", "305"],
+    /Your turn, 3 days so far\. Send the invoice and proof of payment to Pos Indonesia/,
+  ],
   [["100", "305"], "Proof of payment"],
   [["100"], "6 Jan, 10:00 WIB · Pasar Baru · 100"],
   [["100"], "Not assessed yet"],
@@ -126,7 +129,7 @@ it("shares the status as text", async () => {
   expect(shareSpy.mock.lastCall[0].message.split("\n")).toEqual([
     "EE314159268JP · Pos Indonesia",
     "Duty and tax assessed (6 Jan, 10:00 WIB)",
-    "Official assessment: Rp 900,000",
+    "Official assessment: Rp\u00a0900,000",
     "tiba://track/EE314159268JP",
   ]);
 });

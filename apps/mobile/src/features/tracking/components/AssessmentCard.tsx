@@ -2,13 +2,14 @@ import {
   formatMoney,
   formatRupiah,
   getAssessment,
+  getClearanceProgress,
   listAssessedLevies,
   type AssessedAmounts,
   type Assessment,
   type Shipment,
 } from "@tiba/core";
 import type { ComponentType, ReactElement } from "react";
-import { Card, Column, DetailText, ValueRow } from "../../../components";
+import { Card, Column, DetailText, FieldMessage, ValueRow } from "../../../components";
 import { useI18n } from "../../../i18n";
 
 export interface EstimateLineProps {
@@ -24,7 +25,7 @@ function AssessedRows({
   customsValueUsd?: number;
 }): ReactElement {
   const { t, locale } = useI18n();
-  const { total, isExempt, previousTotal } = assessment;
+  const { total, isExempt, isPaid, previousTotal } = assessment;
   return (
     <Column gap="sm">
       <ValueRow
@@ -40,11 +41,13 @@ function AssessedRows({
         ))
       )}
       {customsValueUsd ? (
-        <ValueRow
-          label={t("tracking.assessment.value")}
-          value={formatMoney(customsValueUsd, "USD", locale)}
-        />
+        <DetailText>
+          {t("tracking.assessment.value", { value: formatMoney(customsValueUsd, "USD", locale) })}
+        </DetailText>
       ) : null}
+      {isPaid && (
+        <FieldMessage icon="checkmark-circle" tone="success" text={t("tracking.assessment.paid")} />
+      )}
       {previousTotal !== undefined && (
         <DetailText>
           {t("tracking.assessment.reassessed", {
@@ -64,6 +67,7 @@ interface AssessmentCardProps {
 export function AssessmentCard({ shipment, EstimateLine }: AssessmentCardProps): ReactElement {
   const { t } = useI18n();
   const assessment = getAssessment(shipment.events);
+  const isFinal = getClearanceProgress(shipment.events)?.status?.nextActor === "none";
   return (
     <Card>
       {assessment.kind === "assessed" ? (
@@ -71,7 +75,9 @@ export function AssessmentCard({ shipment, EstimateLine }: AssessmentCardProps):
       ) : (
         <ValueRow
           label={t("tracking.assessment.label")}
-          value={t(`tracking.assessment.${assessment.kind}`)}
+          value={t(
+            `tracking.assessment.${isFinal && assessment.kind === "notAssessed" ? "none" : assessment.kind}`,
+          )}
         />
       )}
       {assessment.kind === "unknown" && (

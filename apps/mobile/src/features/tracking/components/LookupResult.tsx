@@ -13,7 +13,8 @@ import { useI18n } from "../../../i18n";
 import { useStackNavigation } from "../../../navigation/routes";
 import { copyText } from "../../../services/systemActions";
 import type { ShipmentState } from "../hooks/useShipment";
-import type { EstimateLineProps } from "./AssessmentCard";
+import { parcelStore } from "../savedParcels";
+import { AssessmentCard, type EstimateLineProps } from "./AssessmentCard";
 import { ShipmentDetails } from "./ShipmentDetails";
 import { ShipmentNotFound } from "./ShipmentNotFound";
 
@@ -35,6 +36,7 @@ export function LookupResult({
 }: LookupResultProps): ReactElement {
   const { t, locale } = useI18n();
   const navigation = useStackNavigation();
+  const isSaved = parcelStore.useRecord(waybill) !== undefined;
 
   if (!lookup && !error) return <Skeleton lineCounts={[5, 3, 6]} />;
   if (!lookup) {
@@ -83,7 +85,15 @@ export function LookupResult({
       {lookup.shipment ? (
         <ShipmentDetails shipment={lookup.shipment} EstimateLine={EstimateLine} />
       ) : (
-        <ShipmentNotFound waybill={waybill} />
+        <>
+          <ShipmentNotFound waybill={waybill} />
+          {isSaved && (
+            <AssessmentCard
+              shipment={{ waybill, carrier: "", events: [] }}
+              EstimateLine={EstimateLine}
+            />
+          )}
+        </>
       )}
       <Notice
         icon="shield-outline"

@@ -12,9 +12,15 @@ import { AssessmentCard, type EstimateLineProps } from "./AssessmentCard";
 import { EvidenceChecklist } from "./EvidenceChecklist";
 import { StatusCard } from "./StatusCard";
 
-function buildTimelineEntry(event: ShipmentEvent, { t, locale }: Translator): TimelineEntry {
+function buildTimelineEntry(
+  event: ShipmentEvent,
+  isCurrent: boolean,
+  { t, locale }: Translator,
+): TimelineEntry {
+  const { icon, tone } = getStatusAppearance(event.statusCode);
   return {
-    ...getStatusAppearance(event.statusCode),
+    icon,
+    tone: isCurrent ? tone : "neutral",
     title: getEventTitle(event, t),
     caption: [formatEventTime(event.at, locale), event.office, event.statusCode]
       .filter(Boolean)
@@ -32,18 +38,19 @@ export function ShipmentDetails({
   EstimateLine: ComponentType<EstimateLineProps>;
 }): ReactElement {
   const translator = useI18n();
+  const progress = getClearanceProgress(shipment.events);
   return (
     <>
       <StatusCard shipment={shipment} />
-      {getClearanceProgress(shipment.events)?.status?.group === "documentsNeeded" && (
-        <EvidenceChecklist />
-      )}
+      {progress?.status?.group === "documentsNeeded" && <EvidenceChecklist />}
       <AssessmentCard shipment={shipment} EstimateLine={EstimateLine} />
       {shipment.events.length > 0 && (
         <>
           <SectionLabel>{translator.t("tracking.timeline")}</SectionLabel>
           <EventTimeline
-            entries={shipment.events.map((event) => buildTimelineEntry(event, translator))}
+            entries={shipment.events.map((event) =>
+              buildTimelineEntry(event, event === progress?.event, translator),
+            )}
           />
         </>
       )}

@@ -43,7 +43,12 @@ function StageBar({
   tone: Tone;
 }): ReactElement {
   const { t } = useI18n();
-  const currentLabel = t(`tracking.stages.${stage}`);
+  const isNarrow = useIsNarrow();
+  const currentLabel = t("tracking.stageProgress", {
+    stageNumber: PROGRESS_STAGES.indexOf(stage) + 1,
+    stageCount: PROGRESS_STAGES.length,
+    name: t(`tracking.stages.${stage}`),
+  });
   return (
     <Column style={styles.stageBar}>
       <StepBar
@@ -52,18 +57,24 @@ function StageBar({
         currentIndex={PROGRESS_STAGES.indexOf(stage)}
         tone={tone}
       />
-      <Row aria-hidden gap="xs">
-        {(useIsNarrow(370) ? [stage] : PROGRESS_STAGES).map((labelStage) => (
-          <ThemedText
-            key={labelStage}
-            variant={labelStage === stage ? "captionBold" : "caption"}
-            color={labelStage === stage ? tone : "secondaryText"}
-            style={styles.stageLabel}
-          >
-            {t(`tracking.stages.${labelStage}`)}
-          </ThemedText>
-        ))}
-      </Row>
+      {isNarrow ? (
+        <ThemedText aria-hidden variant="captionBold" color={tone}>
+          {currentLabel}
+        </ThemedText>
+      ) : (
+        <Row aria-hidden>
+          {PROGRESS_STAGES.map((labelStage) => (
+            <ThemedText
+              key={labelStage}
+              variant={labelStage === stage ? "captionBold" : "caption"}
+              color={labelStage === stage ? tone : "secondaryText"}
+              style={styles.stageLabel}
+            >
+              {t(`tracking.stages.${labelStage}`)}
+            </ThemedText>
+          ))}
+        </Row>
+      )}
     </Column>
   );
 }

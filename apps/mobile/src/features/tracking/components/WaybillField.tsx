@@ -1,4 +1,4 @@
-import { parseWaybill } from "@tiba/core";
+import { detectWaybillFormat, parseWaybill } from "@tiba/core";
 import { useRef, type ReactElement } from "react";
 import type { TextInput } from "react-native";
 import { ScanButton, TextField, type TextFieldProps } from "../../../components";
@@ -25,6 +25,7 @@ export function WaybillField({
           title={t("tracking.scanTitle")}
           instruction={t("tracking.scanInstruction")}
           parseBarcode={parseWaybill}
+          isCertain={(waybill) => detectWaybillFormat(waybill)?.isCheckDigitValid === true}
           onResult={entry.submitText}
           onManualEntry={() => inputRef.current?.focus()}
         />

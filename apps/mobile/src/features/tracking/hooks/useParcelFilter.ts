@@ -20,9 +20,7 @@ function groupByFilter(parcels: SavedParcel[]): Record<FilterName, SavedParcel[]
     yourTurn: parcels.filter(
       ({ lastStatus = "" }) => findParcelStatus(lastStatus)?.nextActor === "recipient",
     ),
-    released: parcels.filter(
-      ({ lastStatus = "" }) => findParcelStatus(lastStatus)?.clearanceStage === "released",
-    ),
+    released: parcels.filter((parcel) => parcel.isReleased),
   };
 }
 

@@ -4,7 +4,7 @@ import {
   ListBody,
   OfflineBanner,
   Pill,
-  PillScroller,
+  PillGroup,
   RowGroupCell,
   SearchInput,
   SectionLabel,
@@ -63,7 +63,7 @@ export function TrackParcelScreen({ route }: TabScreenProps<"Track">): ReactElem
       <SectionLabel>{t("tracking.savedNumbers")}</SectionLabel>
       {search && <SearchInput label={t("tracking.searchSaved")} {...search} />}
       {parcels.length > 0 && (
-        <PillScroller label={t("tracking.savedNumbers")}>
+        <PillGroup label={t("tracking.savedNumbers")}>
           {filters.map(({ name, parcelCount, ...pillProps }) => (
             <Pill
               key={name}
@@ -71,7 +71,7 @@ export function TrackParcelScreen({ route }: TabScreenProps<"Track">): ReactElem
               {...pillProps}
             />
           ))}
-        </PillScroller>
+        </PillGroup>
       )}
     </>
   );

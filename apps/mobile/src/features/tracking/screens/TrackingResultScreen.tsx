@@ -107,7 +107,7 @@ function ValidWaybillResult({ waybill, EstimateLine }: TrackingResultProps): Rea
         <LookupResult waybill={waybill} EstimateLine={EstimateLine} {...shipmentState} />
         {parcel && (
           <RowGroup>
-            <ListRow icon="pencil-outline" title={renameLabel} onPress={nameSheet.open} />
+            <ListRow icon="create-outline" title={renameLabel} onPress={nameSheet.open} />
             <ListRow
               icon="trash-outline"
               tone="danger"
