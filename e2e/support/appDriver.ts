@@ -35,7 +35,11 @@ export class AppDriver {
   }
 
   getText(text: string | RegExp): Locator {
-    return this.page.getByText(text).filter({ visible: true });
+    // An inactive tab stays laid out under the active one.
+    return this.page
+      .getByText(text)
+      .and(this.page.locator(":not([aria-hidden=true] *)"))
+      .filter({ visible: true });
   }
 
   /** Returns the button with exactly this label; a sheet's, when the screen under it has one too. */

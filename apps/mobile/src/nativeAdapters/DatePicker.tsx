@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { toIsoDate, type IsoDate } from "@tiba/core";
+import { toCalendarDate, type IsoDate } from "@tiba/core";
 import { DateTime } from "luxon";
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { Platform } from "react-native";
@@ -14,7 +14,7 @@ function toDeviceDate(date: IsoDate): Date {
 }
 
 function fromDeviceDate(date: Date): IsoDate {
-  return toIsoDate(DateTime.fromJSDate(date));
+  return toCalendarDate(DateTime.fromJSDate(date));
 }
 
 function buildPickerDates({ value, minDate, maxDate }: DatePickerProps): {

@@ -11,13 +11,14 @@ export const isoInstantSchema = z.iso.datetime({ offset: true });
 
 /** Asia/Jakarta (WIB). It has no daylight saving, and a fixed offset needs no `Intl` zone data. */
 const JAKARTA_ZONE = "UTC+7";
+const DAY_MS = 24 * 60 * 60_000;
 
 /** Parses an `IsoInstant`, or an `IsoDate` as its midnight, in the Jakarta zone. */
 export function toJakartaTime(value: IsoDate | IsoInstant): DateTime {
   return DateTime.fromISO(value, { zone: JAKARTA_ZONE, locale: "en-US" });
 }
 
-export function toIsoDate(dateTime: DateTime): IsoDate {
+export function toCalendarDate(dateTime: DateTime): IsoDate {
   const isoDate = dateTime.toISODate();
   if (isoDate === null) throw new RangeError(`Invalid dateTime (${dateTime.invalidReason})`);
   return isoDate;
@@ -25,16 +26,16 @@ export function toIsoDate(dateTime: DateTime): IsoDate {
 
 /** Returns the date in Jakarta at `instant`, by default the current one. */
 export function getJakartaDate(instant: IsoInstant = new Date().toISOString()): IsoDate {
-  return toIsoDate(toJakartaTime(instant));
+  return toCalendarDate(toJakartaTime(instant));
 }
 
 export function addCalendarDays(date: IsoDate, dayCount: number): IsoDate {
-  return toIsoDate(toJakartaTime(date).plus({ days: dayCount }));
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
 /** Returns `endDate` minus `startDate` in days; negative when `endDate` is earlier. */
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
-  return toJakartaTime(endDate).diff(toJakartaTime(startDate), "days").days;
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
 /** Returns `entries` with the latest `getTime` first. The times must share one format and offset. */

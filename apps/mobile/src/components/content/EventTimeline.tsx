@@ -55,7 +55,7 @@ function TimelineRow({
   );
   if (!entry.expandedText) return <View accessible>{content}</View>;
   return (
-    <Touchable aria-expanded={expansion.isOpen} onPress={expansion.toggle}>
+    <Touchable aria-expanded={expansion.isOpen} onPress={expansion.toggleOpen}>
       {content}
     </Touchable>
   );

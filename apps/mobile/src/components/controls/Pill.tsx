@@ -1,7 +1,7 @@
 import * as Haptics from "expo-haptics";
 import type { PropsWithChildren, ReactElement } from "react";
 import type { LabeledAction } from "../../services/snackbar";
-import { createThemedStyles, RADIUS, SPACING } from "../../theme";
+import { createThemedStyles, RADIUS } from "../../theme";
 import { Icon, type IconName } from "../content/Icon";
 import { ThemedText } from "../content/ThemedText";
 import { Row } from "../layout/Flex";

@@ -6,6 +6,7 @@ import { useStackNavigation } from "../../navigation/routes";
 import { createThemedStyles, MIN_TOUCH_SIZE, SPACING } from "../../theme";
 import { ThemedText } from "../content/ThemedText";
 import { IconButton } from "../controls/IconButton";
+import { DeferredMount } from "./DeferredMount";
 import { Row } from "./Flex";
 import { ScreenFrame, type ScreenFrameProps } from "./ScreenFrame";
 
@@ -64,7 +65,7 @@ export function StackScreen({
           />
         }
       />
-      {children}
+      <DeferredMount>{children}</DeferredMount>
     </ScreenFrame>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACING, useTheme } from "../../theme";
 import { DetailText, ThemedText } from "../content/ThemedText";
+import { DeferredMount } from "./DeferredMount";
 import { Column } from "./Flex";
 import { ScreenFrame, type ScreenFrameProps } from "./ScreenFrame";
 import { useIsNarrow } from "./useIsNarrow";
@@ -42,7 +43,7 @@ export function TabScreen({
         </Column>
         {action}
       </LinearGradient>
-      {children}
+      <DeferredMount>{children}</DeferredMount>
     </ScreenFrame>
   );
 }

@@ -10,6 +10,7 @@ import { createThemedStyles, FIXED_COLORS, RADIUS, SPACING } from "../../theme";
 import { ThemedText } from "../content/ThemedText";
 import { ButtonRow } from "../controls/Button";
 import { IconButton } from "../controls/IconButton";
+import { DeferredMount } from "../layout/DeferredMount";
 import { Row } from "../layout/Flex";
 
 const ENTRY_OFFSET = 160;
@@ -95,7 +96,7 @@ export function BottomSheet({
                 </Row>
               </View>
             </GestureDetector>
-            {children}
+            {isTall ? <DeferredMount>{children}</DeferredMount> : children}
             {footer ? <ButtonRow style={styles.footer}>{footer}</ButtonRow> : null}
           </Animated.View>
         </KeyboardAvoidingView>

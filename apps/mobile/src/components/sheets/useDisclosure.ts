@@ -4,7 +4,7 @@ interface Disclosure {
   isOpen: boolean;
   open: () => void;
   close: () => void;
-  toggle: () => void;
+  toggleOpen: () => void;
 }
 
 /** The open state of a sheet or a collapsible section. */
@@ -14,6 +14,6 @@ export function useDisclosure(): Disclosure {
     isOpen,
     open: () => setIsOpen(true),
     close: () => setIsOpen(false),
-    toggle: () => setIsOpen(!isOpen),
+    toggleOpen: () => setIsOpen(!isOpen),
   };
 }

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { create } from "zustand";
 import { getPlatformAdapters } from "../../services/platformAdapters";
 import { queryClient } from "../../services/queryClient";
-import { enqueueWrite } from "../../services/storage/deviceStorage";
+import { runStorageWrite } from "../../services/storage/deviceStorage";
 import { createValueStore } from "../../services/storage/valueStore";
 
 /** The prefix of every query whose data belongs to the signed-in user. */
@@ -35,7 +35,7 @@ export const usePortalSession = create<SessionState>(() => ({}));
 
 export async function startPortalSession(session: ActiveSession): Promise<void> {
   const { accessToken, ...account } = session;
-  if (await enqueueWrite(() => getPlatformAdapters().writeSecret("accessToken", accessToken)))
+  if (await runStorageWrite(() => getPlatformAdapters().writeSecret("accessToken", accessToken)))
     await accountStore.setValue(account);
   usePortalSession.setState({ session }, true);
 }
@@ -50,7 +50,7 @@ export async function endPortalSession(reason: "signOut" | "expired"): Promise<v
   queryClient.removeQueries({ queryKey: PORTAL_QUERY_KEY });
   await Promise.all([
     accountStore.setValue(undefined),
-    enqueueWrite(() => getPlatformAdapters().deleteSecret("accessToken")),
+    runStorageWrite(() => getPlatformAdapters().deleteSecret("accessToken")),
   ]);
 }
 

@@ -13,7 +13,8 @@ import {
   ThemedText,
 } from "../../components";
 import { useI18n } from "../../i18n";
-import { useStackNavigation } from "../../navigation/routes";
+import { useStackNavigation, type TabScreenProps } from "../../navigation/routes";
+import { useTabPreloading } from "../../navigation/useTabPreloading";
 import { ParcelRow, useSortedParcels, useWaybillEntry, WaybillField } from "../tracking";
 import { ServiceTiles } from "./ServiceTiles";
 
@@ -65,8 +66,9 @@ function RecentParcels(): ReactElement {
   );
 }
 
-export function HomeScreen(): ReactElement {
+export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement {
   const { t } = useI18n();
+  useTabPreloading(navigation);
   return (
     <TabScreen title="Tiba" subtitle={t("home.subtitle")} leading={<BrandMark size={40} />}>
       <ScrollBody>

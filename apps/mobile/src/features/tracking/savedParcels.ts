@@ -7,7 +7,7 @@ import {
   type Shipment,
 } from "@tiba/core";
 import { randomUUID } from "expo-crypto";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { z } from "zod";
 import { createRecordStore } from "../../services/storage/recordStore";
 
@@ -42,7 +42,7 @@ export const parcelStore = createRecordStore({ name: "parcels", schema: savedPar
 
 /** Returns the saved parcels, latest `sortField` first. */
 export function useSortedParcels(sortField: "createdAt" | "lastOpenedAt"): SavedParcel[] {
-  const parcels = parcelStore.useRecords();
+  const parcels = useDeferredValue(parcelStore.useRecords());
   return useMemo(
     () => sortByNewest(parcels.values(), (parcel) => parcel[sortField]),
     [parcels, sortField],

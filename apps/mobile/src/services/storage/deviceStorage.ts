@@ -42,7 +42,7 @@ export function loadDeviceStorage(): Promise<void> {
 }
 
 /** Queues `performWrite`. When it fails, tells the user and resolves with false. */
-export async function enqueueWrite(performWrite: () => Promise<void>): Promise<boolean> {
+export async function runStorageWrite(performWrite: () => Promise<void>): Promise<boolean> {
   try {
     await enqueueOperation(performWrite);
     return true;
@@ -58,7 +58,7 @@ export async function enqueueWrite(performWrite: () => Promise<void>): Promise<b
 
 /** Deletes every record, unreadable ones included, and the encryption key. */
 export function eraseDeviceStorage(): Promise<boolean> {
-  return enqueueWrite(async () => {
+  return runStorageWrite(async () => {
     await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
     await getPlatformAdapters().deleteSecret("encryptionKey");
     await readAllStores();
@@ -66,7 +66,7 @@ export function eraseDeviceStorage(): Promise<boolean> {
 }
 
 export function deleteUnreadableRecords(fault: StorageFault): Promise<boolean> {
-  return enqueueWrite(async () => {
+  return runStorageWrite(async () => {
     const faultEntries = [...useStorageFaults.getState()];
     await AsyncStorage.multiRemove(
       faultEntries.filter(([, entryFault]) => entryFault === fault).map(([key]) => key),

@@ -4,7 +4,7 @@ import { create } from "zustand";
 import { i18n } from "../../i18n";
 import { showSnackbar } from "../snackbar";
 import {
-  enqueueWrite,
+  runStorageWrite,
   OverwriteRefusedError,
   registerStoreLoader,
   useStorageFaults,
@@ -52,7 +52,7 @@ export function createRecordStore<Data>({
   });
 
   const updateRecord: RecordStore<Data>["updateRecord"] = (key, getNextRecord) =>
-    enqueueWrite(async () => {
+    runStorageWrite(async () => {
       const storageKey = keyPrefix + key;
       const records = new Map(useStore.getState());
       const nextRecord = getNextRecord(records.get(key));

@@ -68,7 +68,7 @@ export function SignInForm(): ReactElement {
               icon={passwordVisibility.isOpen ? "eye-off-outline" : "eye-outline"}
               color="secondaryText"
               label={t(passwordVisibility.isOpen ? "auth.hidePassword" : "auth.showPassword")}
-              onPress={passwordVisibility.toggle}
+              onPress={passwordVisibility.toggleOpen}
             />
           }
         />

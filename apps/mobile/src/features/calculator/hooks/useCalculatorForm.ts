@@ -35,7 +35,7 @@ export function useCalculatorForm(
   const lastChoices = lastChoiceStore.getValue();
   const initialRule = rules.find((rule) => rule.category === lastChoices.category) ?? rules[0];
   const category = initialRule?.category ?? GENERAL_CATEGORY;
-  const buildValues = (currency: string, value: string): CalculatorValues => ({
+  const buildCalculatorValues = (currency: string, value: string): CalculatorValues => ({
     currency,
     items: [{ value, category }],
     freight: "",
@@ -44,14 +44,14 @@ export function useCalculatorForm(
   });
   const form = useForm({
     resolver: useLocalizedResolver(createCalculatorSchema),
-    defaultValues: buildValues(lastChoices.currency, ""),
+    defaultValues: buildCalculatorValues(lastChoices.currency, ""),
     // The default follows registration order, in which an added item comes after Freight.
     shouldFocusError: false,
   });
 
   // Replaces every field, because earlier amounts may be in another currency.
   const applyPrefill = useEffectEvent((currency: string, value?: string) =>
-    form.reset(buildValues(currency, value ? formatAmount(value, locale) : "")),
+    form.reset(buildCalculatorValues(currency, value ? formatAmount(value, locale) : "")),
   );
   useEffect(() => {
     if (prefill) applyPrefill(prefill.currency, prefill.value);

@@ -12,7 +12,7 @@ export function PassportRow({ passportNumber }: { passportNumber: string }): Rea
   return (
     <Touchable
       aria-label={visibility.isOpen ? undefined : t("filings.showPassport")}
-      onPress={visibility.toggle}
+      onPress={visibility.toggleOpen}
       style={styles.row}
     >
       <Column isFlexible>

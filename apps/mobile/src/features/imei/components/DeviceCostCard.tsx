@@ -1,5 +1,5 @@
 import { formatRupiah, parseAmount } from "@tiba/core";
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { Card, DetailText, ThemedText, ValueRow } from "../../../components";
 import { useI18n } from "../../../i18n";
@@ -12,7 +12,7 @@ export function DeviceCostCard(): ReactElement | null {
   const [valueText, currency] = useWatch<RegistrationValues, ["device.value", "device.currency"]>({
     name: ["device.value", "device.currency"],
   });
-  const amount = parseAmount(valueText, locale, currency);
+  const amount = parseAmount(useDeferredValue(valueText), locale, currency);
   const items = amount.kind === "valid" ? [{ value: amount.value, currency, quantity: 1 }] : [];
   const airportEstimate = useTravellerDuty(items, true);
   const lateEstimate = useTravellerDuty(items, false);

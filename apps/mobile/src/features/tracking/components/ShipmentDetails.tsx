@@ -4,7 +4,7 @@ import {
   type Shipment,
   type ShipmentEvent,
 } from "@tiba/core";
-import type { ComponentType, ReactElement } from "react";
+import { memo, type ComponentType, type ReactElement } from "react";
 import { EventTimeline, SectionLabel, type TimelineEntry } from "../../../components";
 import { useI18n, type Translator } from "../../../i18n";
 import { getEventTitle, getStatusAppearance } from "../statusPresentation";
@@ -30,7 +30,7 @@ function buildTimelineEntry(
   };
 }
 
-export function ShipmentDetails({
+export const ShipmentDetails = memo(function ShipmentDetails({
   shipment,
   EstimateLine,
 }: {
@@ -56,4 +56,4 @@ export function ShipmentDetails({
       )}
     </>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { detectWaybillFormat } from "@tiba/core";
 import * as Clipboard from "expo-clipboard";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { ActionLine, Button, Card, FieldMessage } from "../../../components";
 import { useI18n } from "../../../i18n";
 import { getCountryName } from "../../../i18n/countryNames";
@@ -26,7 +26,11 @@ function FormatHint({ waybill }: { waybill: string }): ReactElement | null {
   );
 }
 
-export function WaybillForm({ initialText }: { initialText?: string }): ReactElement {
+export const WaybillForm = memo(function WaybillForm({
+  initialText,
+}: {
+  initialText?: string;
+}): ReactElement {
   const { t } = useI18n();
   const entry = useWaybillEntry(initialText);
   const savedParcel = parcelStore.useRecord(entry.waybill ?? "");
@@ -53,4 +57,4 @@ export function WaybillForm({ initialText }: { initialText?: string }): ReactEle
       <Button label={t("tracking.track")} onPress={submitEntry} />
     </Card>
   );
-}
+});

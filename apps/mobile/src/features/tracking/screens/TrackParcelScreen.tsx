@@ -96,7 +96,6 @@ export function TrackParcelScreen({ route }: TabScreenProps<"Track">): ReactElem
         header={header}
         data={matchingParcels}
         initialNumToRender={5}
-        keyExtractor={(parcel) => parcel.waybill}
         renderItem={({ item, index }) => (
           <SavedParcelCell
             parcel={item}
