@@ -10,6 +10,7 @@ export const tracking = {
   title: "Track Parcel",
   subtitle: "See where it is in customs clearance",
   waybillLabel: "Waybill or receipt number",
+  waybillPlaceholder: "E.g. RR123456785CN",
   waybillHint: "From the seller or the carrier",
   waybillErrors: {
     empty: "Enter a waybill or receipt number",

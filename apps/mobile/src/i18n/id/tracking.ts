@@ -10,6 +10,7 @@ export const tracking = {
   title: "Lacak Kiriman",
   subtitle: "Lihat posisi paket di Bea Cukai",
   waybillLabel: "Nomor resi atau AWB",
+  waybillPlaceholder: "Mis. RR123456785CN",
   waybillHint: "Dari penjual atau jasa kiriman",
   waybillErrors: {
     empty: "Isi nomor resi atau AWB",

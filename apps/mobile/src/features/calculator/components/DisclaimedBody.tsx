@@ -27,5 +27,5 @@ export function DisclaimedBody({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pinned: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: 2 },
+  pinned: { paddingHorizontal: SPACING.lg, paddingTop: 14 },
 });

@@ -7,7 +7,6 @@ import {
 import { memo, useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import {
-  DetailText,
   EmptyState,
   Icon,
   ListBody,
@@ -15,6 +14,7 @@ import {
   PillGroup,
   Row,
   SearchInput,
+  SectionLabel,
   TextButton,
   ThemedText,
   Touchable,
@@ -81,16 +81,16 @@ export function DocumentList({ session, filter, onFilterChange }: DocumentListPr
             onPress={() => onFilterChange({ ...filter, type })}
           />
         ))}
-      </PillGroup>
-      <Row isSpread isWrapping gap="sm">
+
         <DateRangeFilter
           range={filter}
           onChange={(range) => onFilterChange({ ...filter, ...range })}
         />
-        {matchingDocuments && (
-          <DetailText>{t("documents.count", { count: matchingDocuments.length })}</DetailText>
-        )}
-      </Row>
+      </PillGroup>
+      {matchingDocuments && (
+        <SectionLabel>{t("documents.count", { count: matchingDocuments.length })}</SectionLabel>
+      )}
+
       <QueryStatus dataUpdatedAt={dataUpdatedAt} error={error} refetch={refetch} />
     </>
   );

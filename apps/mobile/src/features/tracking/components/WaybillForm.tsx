@@ -38,7 +38,11 @@ export const WaybillForm = memo(function WaybillForm({
 
   return (
     <Card>
-      <WaybillField entry={entry} error={entry.error} />
+      <WaybillField
+        entry={entry}
+        placeholder={t("tracking.waybillPlaceholder")}
+        error={entry.error}
+      />
       {entry.text === "" && (
         <ActionLine
           text={t("tracking.waybillHint")}
