@@ -12,9 +12,17 @@ function measureOverflow() {
   return scroller ? scroller.scrollHeight - scroller.clientHeight : 0;
 }
 
+/** Runs in the page. React renders deferred content before the browser reports idle time. */
+async function waitUntilRendered() {
+  await new Promise((resolve) => requestIdleCallback(resolve));
+  await Promise.allSettled([...document.images].map((image) => image.decode()));
+  await new Promise((resolve) => requestIdleCallback(resolve));
+}
+
 /** Saves `name`.png, and `name`.full.png when the screen scrolls, and scans for accessibility faults. */
 export async function captureScreen({ page }, name) {
   const pathPrefix = `e2e/screenshots/${test.info().project.name.replace("screens-", "")}/${name}`;
+  await page.evaluate(waitUntilRendered);
   await page.screenshot({ path: `${pathPrefix}.png`, animations: "disabled" });
 
   const viewport = page.viewportSize();
@@ -24,6 +32,7 @@ export async function captureScreen({ page }, name) {
       ...viewport,
       height: Math.min(MAX_FULL_HEIGHT, viewport.height + overflow),
     });
+    await page.evaluate(waitUntilRendered);
     await page.screenshot({ path: `${pathPrefix}.full.png` });
     await page.setViewportSize(viewport);
   }

@@ -42,11 +42,11 @@ export function SwipeToDelete({ name, onDelete, children }: SwipeToDeleteProps):
 
 const useStyles = createThemedStyles(({ colors }) => ({
   action: {
-    minWidth: 78,
+    minWidth: 60,
     alignItems: "center",
     justifyContent: "center",
     gap: 2,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     backgroundColor: colors.danger,
   },
 }));

@@ -32,7 +32,9 @@ export function ScreenFrame({ footer, children }: ScreenFrameProps): ReactElemen
 
   return (
     <View style={[styles.screen, !footer && { paddingBottom }]}>
-      <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
+      <View style={styles.body}>
+        <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
+      </View>
       {footer ? (
         <KeyboardStickyView
           offset={{ opened: tabBarHeight ?? insets.bottom }}
@@ -52,6 +54,7 @@ export function ScreenFrame({ footer, children }: ScreenFrameProps): ReactElemen
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
   footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.border },
   buttons: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 }));

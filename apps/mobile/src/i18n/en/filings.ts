@@ -145,6 +145,7 @@ export const declarations = {
     question: "Cash worth Rp 100 million or more?",
     detail: "In any currency, including cheques and other payment instruments.",
   },
+  reportNote: "You declared restricted goods or cash. Report to a customs officer when you arrive.",
   redChannelHint: "Report this to a customs officer when you arrive.",
   devicesIntro:
     "Optional. Add a phone or tablet bought abroad that will use an Indonesian SIM. Don't list it under goods too.",

@@ -14,7 +14,7 @@ export const rates = {
   allCurrencies: "All currencies",
   addFavourite: "Add to favourites",
   removeFavourite: "Remove from favourites",
-  perUnits: "{{name}}, per {{unitCount}}",
+  perUnits: "{{name}}, per\u00a0{{unitCount}}",
   noChange: "No change",
   unlisted: {
     title: "Currency not listed?",

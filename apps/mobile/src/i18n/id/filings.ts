@@ -147,6 +147,8 @@ export const declarations = {
     question: "Membawa uang tunai Rp 100 juta atau lebih?",
     detail: "Dalam mata uang apa pun, termasuk cek dan alat pembayaran lain.",
   },
+  reportNote:
+    "Anda melaporkan barang yang dibatasi atau uang tunai. Temui petugas Bea Cukai saat tiba.",
   redChannelHint: "Laporkan ke petugas Bea Cukai saat Anda tiba.",
   devicesIntro:
     "Opsional. Tambahkan HP atau tablet dari luar negeri yang akan memakai kartu SIM Indonesia. Tidak perlu dicatat lagi sebagai barang.",

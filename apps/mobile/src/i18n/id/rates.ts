@@ -14,7 +14,7 @@ export const rates = {
   allCurrencies: "Semua mata uang",
   addFavourite: "Tambahkan ke favorit",
   removeFavourite: "Hapus dari favorit",
-  perUnits: "{{name}}, per {{unitCount}}",
+  perUnits: "{{name}}, per\u00a0{{unitCount}}",
   noChange: "Tetap",
   unlisted: {
     title: "Mata uang tidak ada di daftar?",

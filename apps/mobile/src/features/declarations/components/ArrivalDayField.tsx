@@ -54,7 +54,9 @@ export function ArrivalDayField(): ReactElement {
         isGroup
         label={label}
         hint={
-          value && t("declarations.arrivalInJakarta", { date: formatWeekdayDate(value, locale) })
+          dates.includes(value)
+            ? t("declarations.arrivalInJakarta", { date: formatWeekdayDate(value, locale) })
+            : undefined
         }
         error={translateFieldError(fieldState.error?.message, t)}
       >

@@ -55,6 +55,9 @@ export function DeclarationDetailScreen({
         <PassportRow passportNumber={normalizeIdentifier(passportNo)} />
         <ValueRow label={t("declarations.familyMembers")} value={String(details.familyCount)} />
       </FilingTicket>
+      {state === "accepted" && (details.restrictedGoods || details.cashOverLimit) && (
+        <Notice icon="alert-circle-outline" tone="warning" message={t("declarations.reportNote")} />
+      )}
       {state === "accepted" && details.devices.length > 0 && (
         <Notice
           icon="phone-portrait-outline"

@@ -24,7 +24,7 @@ function buildTimelineEntry(
     title: getEventTitle(event, t),
     caption: [formatEventTime(event.at, locale), event.office, event.statusCode]
       .filter(Boolean)
-      .join(" · "),
+      .join(" ·\u00a0"),
     expandedText:
       event.description && t("tracking.officialWording", { description: event.description }),
   };

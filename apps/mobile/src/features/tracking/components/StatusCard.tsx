@@ -109,7 +109,14 @@ function StatusExplanation({
       <Notice
         icon={ACTOR_ICONS[status.nextActor]}
         tone={groupTone}
-        title={isWaiting ? t("tracking.turnDuration", { turn, count: dayCount }) : turn}
+        title={
+          isWaiting
+            ? t(dayCount === 1 ? "tracking.turnSinceYesterday" : "tracking.turnDuration", {
+                turn,
+                dayCount,
+              })
+            : turn
+        }
         message={t(`parcelStatuses.${status.code}.nextStep`, {
           carrier: carrier || t("tracking.unnamedCarrier"),
         })}
