@@ -22,6 +22,8 @@ function startExpo({ directory, port, variables, terminal }: ExpoProject): Child
     env: {
       EXPO_NO_TELEMETRY: "1",
       EXPO_NO_DEPENDENCY_VALIDATION: "1",
+      // Without a terminal, Expo need not download its debugger window.
+      EXPO_UNSTABLE_HEADLESS: terminal === "inherit" && process.stdout.isTTY ? "0" : "1",
       ...process.env,
       ...variables,
     },

@@ -14,9 +14,9 @@ test("acceptance 2: a known waybill shows its timeline in time order", async ({ 
   await trackParcel(app, " ee 314 159 268 jp");
 
   await expect(page.getByRole("listitem")).toHaveText([
-    /16:42 WIB · Pasar Baru · 100/,
-    /10:05 WIB · Pasar Baru · 205/,
-    /14:20 WIB · Pasar Baru · 401/,
+    /16:42 WIB ·\sPasar Baru ·\s100/,
+    /10:05 WIB ·\sPasar Baru ·\s205/,
+    /14:20 WIB ·\sPasar Baru ·\s401/,
   ]);
 });
 

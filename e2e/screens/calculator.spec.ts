@@ -80,6 +80,7 @@ test("a month offline", async ({ app, page }) => {
   await captureScreen(app, "estimate-outdated");
   await app.launchApp();
   await app.pressButton("rates.title");
+  await app.waitForText("rates.showingCache");
   await captureScreen(app, "rates-outdated");
   await app.getRow("CNY").click();
   await app.waitForText("rates.history.unavailable");

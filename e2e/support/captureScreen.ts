@@ -14,9 +14,9 @@ function measureOverflow() {
 
 /** Runs in the page. React renders deferred content before the browser reports idle time. */
 async function waitUntilRendered() {
-  await new Promise((resolve) => requestIdleCallback(resolve));
+  await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 }));
   await Promise.allSettled([...document.images].map((image) => image.decode()));
-  await new Promise((resolve) => requestIdleCallback(resolve));
+  await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 }));
 }
 
 /** Saves `name`.png, and `name`.full.png when the screen scrolls, and scans for accessibility faults. */

@@ -14,8 +14,10 @@ import { nativeAdapters } from "../src/nativeAdapters";
 import { queryClient } from "../src/services/queryClient";
 
 /** Advances the fake clock and runs the promises, timers and renders that become due. */
-export function advanceTime(durationMs = 50) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+export async function advanceTime(durationMs = 400) {
+  // Effects that pending promises cause must start their timers first.
+  await act(() => jest.advanceTimersByTimeAsync(10));
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Renders the app with the production adapters. A second call restarts it from stored data. */

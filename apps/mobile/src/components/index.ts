@@ -12,6 +12,7 @@ export * from "./content/ThemedText";
 export * from "./content/ToneBadge";
 export * from "./content/ValueRow";
 export * from "./controls/Button";
+export * from "./controls/DoubleTapGuard";
 export * from "./controls/IconButton";
 export * from "./controls/Pill";
 export * from "./controls/SwipeToDelete";

@@ -8,7 +8,8 @@ import type { Calculation } from "@tiba/core";
 
 export type TabRoutes = {
   Home: undefined;
-  Track: { waybillText: string } | undefined;
+  /** A new `editId` fills the field again, also with the same text. */
+  Track: { waybillText: string; editId: string } | undefined;
   Calculator: { currency: string; value?: string } | undefined;
   More: undefined;
 };

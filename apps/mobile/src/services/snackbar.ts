@@ -19,3 +19,7 @@ export function showSnackbar(snackbar: Snackbar): void {
 export function hideSnackbar(): void {
   useSnackbar.setState(null, true);
 }
+
+export function hideSnackbarMessage(message: string): void {
+  if (useSnackbar.getState()?.message === message) hideSnackbar();
+}

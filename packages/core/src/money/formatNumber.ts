@@ -45,3 +45,8 @@ export function formatPercentage(
 ): string {
   return `${formatDecimal(fraction * 100, locale, 0, maximumFractionDigits)}%`;
 }
+
+/** Formats for an editable field, without grouping: Backspace would turn "12,000" into 12.00. */
+export function formatEditableAmount(amount: string, locale: Locale): string {
+  return locale === "id" ? amount.replace(".", ",") : amount;
+}

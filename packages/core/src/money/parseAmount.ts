@@ -84,5 +84,7 @@ export function parseAmount(text: string, locale: Locale, currency?: string): Pa
     if (currencies.length === 0) return rejectAmount("notANumber");
     if (currency && !currencies.includes(currency)) return rejectAmount("currencyMismatch");
   }
-  return parseNumberText(numberText.trim(), locale);
+  // "Rp 900.000" is Indonesian notation in any app language.
+  const isIndonesianPrice = /^rp/i.test(prefix) && numberText.includes(".");
+  return parseNumberText(numberText.trim(), isIndonesianPrice ? "id" : locale);
 }

@@ -9,6 +9,9 @@ import { IconTile } from "./IconTile";
 import { DetailText, ThemedText } from "./ThemedText";
 import { ToneBadge, type ToneBadgeProps } from "./ToneBadge";
 
+/** With very large text, the icon would leave too little width for a word. */
+const MIN_WIDTH_WITH_ICON = 250;
+
 interface ListRowProps {
   title: string;
   titleColor?: ColorName;
@@ -40,9 +43,10 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const isNarrow = useIsNarrow();
+  const hasRoomForIcon = !useIsNarrow(MIN_WIDTH_WITH_ICON);
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {hasRoomForIcon && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
       <Column isFlexible>
         <ThemedText variant="bodyBold" color={titleColor}>
           {title}

@@ -37,6 +37,7 @@ export function ThemedText({
         isTabular && styles.tabular,
         style,
       ]}
+      {...(variant === "metric" && { numberOfLines: 1, adjustsFontSizeToFit: true })}
       {...textProps}
     />
   );

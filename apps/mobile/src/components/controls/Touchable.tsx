@@ -22,12 +22,13 @@ export function Touchable({
   style,
   pressedStyle = styles.pressed,
   onPress,
+  disabled,
   ...pressableProps
 }: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
-      disabled={use(PressDisabledContext)}
+      disabled={use(PressDisabledContext) || disabled}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.base, style, pressed && pressedStyle]}
       {...pressableProps}

@@ -3,8 +3,6 @@ import type { ReactElement } from "react";
 import { useI18n, type Translator } from "../../i18n";
 import { FormTextField, type FormTextFieldProps } from "./FormTextField";
 
-const UNGROUPED_INTEGER_PATTERN = /^\d{5,12}$/;
-
 /** Returns a message that names both readings of `text`, or undefined when it has only one. */
 export function describeAmbiguousAmount(
   text: string,
@@ -23,9 +21,6 @@ export function AmountField(props: FormTextFieldProps): ReactElement {
   return (
     <FormTextField
       inputMode="decimal"
-      formatOnBlur={(text) =>
-        UNGROUPED_INTEGER_PATTERN.test(text) ? formatDecimal(text, translator.locale) : text
-      }
       describeError={(text) => describeAmbiguousAmount(text, translator)}
       {...props}
     />

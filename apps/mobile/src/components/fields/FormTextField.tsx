@@ -11,8 +11,8 @@ export interface FormTextFieldProps extends TextFieldProps {
   nextName?: string;
   /** Rewrites the text after each edit. */
   formatText?: (text: string) => string;
-  /** Rewrites the text when the field loses the focus. */
-  formatOnBlur?: (text: string) => string;
+  /** Paths of the fields to validate again when this one changes. */
+  dependentNames?: string[];
   /** Returns an error message that quotes the invalid `text`, instead of the general one. */
   describeError?: (text: string) => string | undefined;
 }
@@ -21,7 +21,7 @@ export function FormTextField({
   name,
   nextName,
   formatText,
-  formatOnBlur,
+  dependentNames,
   describeError,
   ...fieldProps
 }: FormTextFieldProps): ReactElement {
@@ -30,7 +30,7 @@ export function FormTextField({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController<Record<string, string>>({ name });
+  } = useController<Record<string, string>>({ name, rules: { deps: dependentNames } });
   const errorCode = fieldState.error?.message;
   const returnKeyProps: Partial<TextFieldProps> = nextName
     ? { returnKeyType: "next", submitBehavior: "submit", onSubmitEditing: () => setFocus(nextName) }
@@ -41,11 +41,7 @@ export function FormTextField({
       value={value}
       error={errorCode && (describeError?.(value) ?? translateFieldError(errorCode, t))}
       onChangeText={(text) => onChange(formatText?.(text) ?? text)}
-      onBlur={() => {
-        const formattedText = formatOnBlur?.(value) ?? value;
-        if (formattedText !== value) onChange(formattedText);
-        onBlur();
-      }}
+      onBlur={onBlur}
       {...returnKeyProps}
       {...fieldProps}
     />

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { Share } from "react-native";
-import { fillFields, launchApp, pressButton } from "../../../../test/appDriver";
+import { fillFields, launchApp, pressButton, pressControl } from "../../../../test/appDriver";
 import { buildProblem, buildRates, mockApi } from "../../../../test/mockApi";
 import { calculateFootwearDuty } from "../../../../test/userActions";
 
@@ -24,6 +24,17 @@ it.each([
   await pressButton("Calculate");
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it("clears a currency symbol error when that currency is chosen", async () => {
+  await openCalculator();
+  await fillFields({ "Goods value": "€50" });
+  await pressButton("Calculate");
+
+  await pressButton("Currency: USD");
+  await pressControl("radio", /EUR/);
+
+  expect(screen.queryByRole("alert")).toBeNull();
 });
 
 it("fills the default insurance on request", async () => {

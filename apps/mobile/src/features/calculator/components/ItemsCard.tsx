@@ -7,6 +7,7 @@ import {
   Card,
   DetailText,
   Divider,
+  DoubleTapGuard,
   TextButton,
 } from "../../../components";
 import { useI18n } from "../../../i18n";
@@ -23,7 +24,7 @@ export function ItemsCard({ rules }: { rules: TariffRule[] }): ReactElement {
   const firstItemProps = {
     isLarge: true,
     hint: t("calculator.valueHint"),
-    trailing: <CurrencyButton name="currency" />,
+    trailing: <CurrencyButton name="currency" amountNames={["items", "freight", "insurance"]} />,
   };
 
   return (
@@ -34,13 +35,15 @@ export function ItemsCard({ rules }: { rules: TariffRule[] }): ReactElement {
           <Fragment key={id}>
             {index > 0 && <Divider />}
             {fields.length > 1 && (
-              <ActionLine
-                text={name}
-                label={t("common.remove")}
-                spokenLabel={t("common.deleteNamed", { name })}
-                tone="danger"
-                onPress={() => remove(index)}
-              />
+              <DoubleTapGuard key={fields.length}>
+                <ActionLine
+                  text={name}
+                  label={t("common.remove")}
+                  spokenLabel={t("common.deleteNamed", { name })}
+                  tone="danger"
+                  onPress={() => remove(index)}
+                />
+              </DoubleTapGuard>
             )}
             <AmountField
               name={`items.${index}.value`}

@@ -1,4 +1,4 @@
-import { calculateDefaultInsurance, formatAmount, readAmountField } from "@tiba/core";
+import { calculateDefaultInsurance, formatEditableAmount, readAmountField } from "@tiba/core";
 import type { ReactElement } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { ActionLine, AmountField, Card, ColumnGrid } from "../../../components";
@@ -18,7 +18,7 @@ export function ShippingCard(): ReactElement {
       items.map((item) => readAmountField(item.value, locale)),
       readAmountField(freight, locale),
     );
-    setValue("insurance", formatAmount(insurance, locale), { shouldValidate: true });
+    setValue("insurance", formatEditableAmount(insurance, locale), { shouldValidate: true });
   }
 
   return (

@@ -1,4 +1,4 @@
-import { formatAmount, type TariffRule } from "@tiba/core";
+import { formatEditableAmount, type TariffRule } from "@tiba/core";
 import { useEffect, useEffectEvent } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { z } from "zod";
@@ -51,7 +51,7 @@ export function useCalculatorForm(
 
   // Replaces every field, because earlier amounts may be in another currency.
   const applyPrefill = useEffectEvent((currency: string, value?: string) =>
-    form.reset(buildCalculatorValues(currency, value ? formatAmount(value, locale) : "")),
+    form.reset(buildCalculatorValues(currency, value ? formatEditableAmount(value, locale) : "")),
   );
   useEffect(() => {
     if (prefill) applyPrefill(prefill.currency, prefill.value);

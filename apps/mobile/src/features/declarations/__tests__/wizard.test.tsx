@@ -58,6 +58,16 @@ describe("with an invalid birth date", () => {
   });
 });
 
+it("advances one step on a double tap", async () => {
+  await fillTravellerStep();
+
+  await fireEventAsync.press(screen.getByRole("button", { name: "Continue" }));
+  await advanceTime(120);
+  await pressButton("Continue");
+
+  expect(screen.getByText("Step 2 of 5 · Family")).toBeOnTheScreen();
+});
+
 it("requires an answer to both goods questions", async () => {
   await openGoodsStep();
 
@@ -125,6 +135,16 @@ describe("with one device", () => {
     await addDevice("35-123456-789012-4");
 
     expect(screen.getByText("Another device already has this IMEI")).toBeOnTheScreen();
+  });
+
+  it("clears an IMEI conflict when the other field is corrected", async () => {
+    await pressButton(/Samsung/);
+    await fillFields({ "IMEI 2 (optional)": "351234567890124" });
+    await pressButton("Done");
+
+    await fillFields({ "IMEI 1": "490154203237518" });
+
+    expect(screen.queryByRole("alert")).toBeNull();
   });
 
   it("points family members to Register IMEI at the device limit", async () => {

@@ -1,13 +1,7 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { isArrivalTooFar, type DeclarationContent } from "@tiba/core";
-import { useEffect, useState } from "react";
-import {
-  useForm,
-  useWatch,
-  type FieldErrors,
-  type FieldPath,
-  type UseFormReturn,
-} from "react-hook-form";
+import { useState } from "react";
+import { useForm, useWatch, type FieldErrors, type UseFormReturn } from "react-hook-form";
 import { Keyboard } from "react-native";
 import { useI18n } from "../../../i18n";
 import { useLocalizedResolver } from "../../../i18n/useLocalizedResolver";
@@ -23,6 +17,7 @@ import {
   type StepName,
 } from "../declarationForm";
 import { declarationService } from "../declarations";
+import { useErrorRevalidation } from "./useErrorRevalidation";
 
 /** The navigation actions of Android's back button and of the iOS back gesture. */
 const BACK_ACTION_TYPES = ["GO_BACK", "POP"];
@@ -42,21 +37,6 @@ interface DeclarationWizard {
   /** Validates the current step, then opens the next one. */
   completeStep: () => Promise<void>;
   submitDeclaration: () => Promise<void>;
-}
-
-/** The form revalidates only after a submit, but each step reports its errors before that. */
-function useErrorRevalidation({ subscribe, getFieldState, trigger }: DeclarationForm): void {
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback({ name }) {
-          const fieldName = name as FieldPath<DeclarationValues> | undefined;
-          if (fieldName && getFieldState(fieldName).error?.message) void trigger(fieldName);
-        },
-      }),
-    [subscribe, getFieldState, trigger],
-  );
 }
 
 export function useDeclarationWizard(recordKey: string): DeclarationWizard {

@@ -4,6 +4,7 @@ import {
   Button,
   Column,
   DetailText,
+  DoubleTapGuard,
   FieldMessage,
   Row,
   ScrollBody,
@@ -68,7 +69,7 @@ export function DeclarationWizardScreen({
   return (
     <StackScreen
       title={t("declarations.new")}
-      footer={footer}
+      footer={<DoubleTapGuard key={stepName}>{footer}</DoubleTapGuard>}
       onBack={() => navigation.popTo("Declarations")}
     >
       <FormProvider {...form}>

@@ -56,11 +56,6 @@ export function FamilyStep(): ReactElement {
             <ThemedText variant="metric" isCentered>
               {familyCount}
             </ThemedText>
-            <DetailText isCentered>
-              {familyCount === 0
-                ? t("declarations.travellingAlone")
-                : t("declarations.groupSize", { personCount: familyCount + 1 })}
-            </DetailText>
           </Column>
           <StepperButton
             icon="add"
@@ -69,6 +64,11 @@ export function FamilyStep(): ReactElement {
             onPress={() => onChange(familyCount + 1)}
           />
         </Row>
+        <DetailText isCentered>
+          {familyCount === 0
+            ? t("declarations.travellingAlone")
+            : t("declarations.groupSize", { personCount: familyCount + 1 })}
+        </DetailText>
       </Card>
       <Notice icon="people-outline" tone="primary" message={t("declarations.familyNote")} />
     </>

@@ -39,7 +39,7 @@ function ItemFields({ path }: { path: string }): ReactElement {
       <AmountField
         name={`${path}.value`}
         label={t("declarations.unitValue")}
-        trailing={<CurrencyButton name={`${path}.currency`} />}
+        trailing={<CurrencyButton name={`${path}.currency`} amountNames={[`${path}.value`]} />}
       />
     </>
   );

@@ -22,6 +22,7 @@ function ImeiField({
   return (
     <FormTextField
       inputMode="numeric"
+      dependentNames={[otherName]}
       trailing={
         <ScanButton
           title={scanTitle}
@@ -76,7 +77,7 @@ export function DeviceFields({ path }: { path: string }): ReactElement {
       <AmountField
         name={`${path}.value`}
         label={t("device.value")}
-        trailing={<CurrencyButton name={`${path}.currency`} />}
+        trailing={<CurrencyButton name={`${path}.currency`} amountNames={[`${path}.value`]} />}
       />
     </>
   );

@@ -56,10 +56,19 @@ function CurrencySheet(handlers: ChoiceHandlers): ReactElement {
   );
 }
 
-/** Chooses the currency at path `name` of the enclosing form. It sits at the end of an amount field. */
-export function CurrencyButton({ name }: { name: string }): ReactElement {
+/** Chooses the currency at path `name` of the enclosing form. A change revalidates `amountNames`. */
+export function CurrencyButton({
+  name,
+  amountNames,
+}: {
+  name: string;
+  amountNames: string[];
+}): ReactElement {
   const { t } = useI18n();
-  const { value: currency, onChange } = useController<Record<string, string>>({ name }).field;
+  const { value: currency, onChange } = useController<Record<string, string>>({
+    name,
+    rules: { deps: amountNames },
+  }).field;
   const sheet = useDisclosure();
   return (
     <>

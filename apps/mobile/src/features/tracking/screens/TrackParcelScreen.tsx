@@ -48,7 +48,6 @@ export function TrackParcelScreen({ route }: TabScreenProps<"Track">): ReactElem
   const { t } = useI18n();
   const parcels = useSortedParcels("createdAt");
   const { matchingParcels, filters, search } = useParcelFilter(parcels);
-  const initialText = route.params?.waybillText;
 
   async function refreshActiveParcels(): Promise<void> {
     const failureCount = await refreshParcels(listActiveParcels());
@@ -59,7 +58,7 @@ export function TrackParcelScreen({ route }: TabScreenProps<"Track">): ReactElem
   const header = (
     <>
       <OfflineBanner />
-      <WaybillForm key={initialText} initialText={initialText} />
+      <WaybillForm key={route.params?.editId} initialText={route.params?.waybillText} />
       <SectionLabel>{t("tracking.savedNumbers")}</SectionLabel>
       {search && <SearchInput label={t("tracking.searchSaved")} {...search} />}
       {parcels.length > 0 && (

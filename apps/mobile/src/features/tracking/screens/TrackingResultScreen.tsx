@@ -1,4 +1,5 @@
 import { parseWaybill } from "@tiba/core";
+import { randomUUID } from "expo-crypto";
 import { useEffect, type ComponentType, type ReactElement } from "react";
 import {
   Button,
@@ -14,7 +15,7 @@ import {
 import { useI18n } from "../../../i18n";
 import { useStackNavigation } from "../../../navigation/routes";
 import { getPlatformAdapters } from "../../../services/platformAdapters";
-import { showSnackbar } from "../../../services/snackbar";
+import { hideSnackbarMessage, showSnackbar } from "../../../services/snackbar";
 import type { EstimateLineProps } from "../components/AssessmentCard";
 import { LookupResult } from "../components/LookupResult";
 import { useShipment } from "../hooks/useShipment";
@@ -34,7 +35,9 @@ function EditNumberButton({ waybillText }: { waybillText: string }): ReactElemen
     <Button
       isSecondary
       label={t("tracking.editNumber")}
-      onPress={() => navigation.popTo("Tabs", { screen: "Track", params: { waybillText } })}
+      onPress={() =>
+        navigation.popTo("Tabs", { screen: "Track", params: { waybillText, editId: randomUUID() } })
+      }
     />
   );
 }
@@ -52,6 +55,9 @@ function ValidWaybillResult({ waybill, EstimateLine }: TrackingResultProps): Rea
   useEffect(() => {
     void patchParcel(waybill, { lastOpenedAt: new Date().toISOString(), hasUnseenChange: false });
   }, [waybill, parcel?.lastStatus, parcel?.lastStatusAt]);
+
+  // That snackbar's action opens this screen's sheet.
+  useEffect(() => () => hideSnackbarMessage(t("tracking.numberSaved")), [t]);
 
   async function saveNumber(): Promise<void> {
     const outcome = await saveParcel(waybill, lookup);
