@@ -21,6 +21,8 @@ const MAX_BODY_BYTES = 64 * 1024;
 
 /** Responses that are the same for every client, served from memory and cacheable by a CDN. */
 async function registerPublicRoutes(scope: FastifyInstance, options: ServerOptions): Promise<void> {
+  // These requests are not logged one by one, so they need no logger of their own.
+  scope.setChildLoggerFactory((logger) => logger);
   await scope.register(etag);
   registerConfigRoutes(scope, options);
   registerRateRoutes(scope, options);

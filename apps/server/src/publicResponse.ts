@@ -19,9 +19,10 @@ function serializePublicResponse(body: object): SerializedResponse {
   return { headers, payload };
 }
 
-/** Sends a response that a CDN may cache. Each immutable `body` object is serialized once. */
-export function sendPublicJson(reply: FastifyReply, body: object): FastifyReply {
+/** Sets the headers for a CDN and returns the payload. Each immutable `body` is serialized once. */
+export function preparePublicJson(reply: FastifyReply, body: object): Buffer {
   const response = responsesByBody.get(body) ?? serializePublicResponse(body);
   responsesByBody.set(body, response);
-  return reply.headers(response.headers).send(response.payload);
+  reply.headers(response.headers);
+  return response.payload;
 }

@@ -1,6 +1,6 @@
 import type { Locale } from "@tiba/core";
 import { createInstance, type TFunction } from "i18next";
-import { initReactI18next, useTranslation } from "react-i18next";
+import { create } from "zustand";
 import * as en from "./en";
 import * as id from "./id";
 
@@ -17,7 +17,7 @@ type Translation<Messages> = {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   resources: {
     en: { translation: { ...en } },
     id: { translation: { ...id } satisfies Translation<typeof en> },
@@ -34,7 +34,14 @@ export interface Translator {
   locale: Locale;
 }
 
-export function useI18n(): Translator {
-  const { t } = useTranslation();
-  return { t, locale: i18n.language === "en" ? "en" : "id" };
+function createTranslator(locale: Locale): Translator {
+  return { t: i18n.getFixedT(locale), locale };
+}
+
+export const useI18n = create(() => createTranslator("id"));
+
+/** Changes the language of `useI18n`, and of `i18n.t` outside components. */
+export function setAppLocale(locale: Locale): void {
+  void i18n.changeLanguage(locale);
+  useI18n.setState(createTranslator(locale));
 }

@@ -1,6 +1,6 @@
 import { contactConfigSchema, tariffTableSchema, travellerRuleTableSchema } from "@tiba/core";
 import type { FastifyInstance } from "fastify";
-import { sendPublicJson } from "../publicResponse";
+import { preparePublicJson } from "../publicResponse";
 import { problemResponse } from "../plugins/openApi";
 import type { ServerOptions } from "../serverOptions";
 
@@ -34,7 +34,7 @@ export function registerConfigRoutes(
       {
         schema: { summary, response: { 200: schema, default: problemResponse } },
       },
-      (_request, reply) => sendPublicJson(reply, body),
+      (_request, reply) => preparePublicJson(reply, body),
     );
   }
 }

@@ -1,8 +1,7 @@
 import { currencyCodeSchema, getJakartaDate, rateTableSchema } from "@tiba/core";
 import type { FastifyInstance } from "fastify";
-import type { ZodTypeProvider } from "fastify-type-provider-zod";
 import { z } from "zod";
-import { sendPublicJson } from "../publicResponse";
+import { preparePublicJson } from "../publicResponse";
 import { problemResponse } from "../plugins/openApi";
 import { ProblemError } from "../problemError";
 import type { ServerOptions } from "../serverOptions";
@@ -22,11 +21,11 @@ export function registerRateRoutes(server: FastifyInstance, { upstreams }: Serve
     { schema: { summary: "Current tax exchange rates", response } },
     async (_request, reply) => {
       const rates = await requireUpstream(rateService, "RATES_URL").getCurrentRates();
-      return sendPublicJson(reply, rates);
+      return preparePublicJson(reply, rates);
     },
   );
 
-  server.withTypeProvider<ZodTypeProvider>().get(
+  server.get<{ Querystring: { currency: string } }>(
     "/rates/history",
     {
       schema: {
@@ -57,7 +56,7 @@ export function registerRateRoutes(server: FastifyInstance, { upstreams }: Serve
         );
       }
       const ratesByValidFrom = new Map(rates.map((rate) => [rate.validFrom, rate]));
-      return sendPublicJson(
+      return preparePublicJson(
         reply,
         [...ratesByValidFrom.values()].sort((first, second) =>
           first.validFrom.localeCompare(second.validFrom),

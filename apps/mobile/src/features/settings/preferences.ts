@@ -2,7 +2,7 @@ import { useLocales } from "expo-localization";
 import { useLayoutEffect } from "react";
 import { useColorScheme } from "react-native";
 import { z } from "zod";
-import { i18n } from "../../i18n";
+import { setAppLocale } from "../../i18n";
 import type { PlatformAdapters } from "../../services/platformAdapters";
 import { createValueStore } from "../../services/storage/valueStore";
 import { THEMES, type Theme } from "../../theme";
@@ -36,5 +36,5 @@ export function usePreferredLocale(): void {
   const setting = languageSetting.useValue();
   const deviceLocale = useLocales()[0].languageCode === "en" ? "en" : "id";
   const locale = setting === "device" ? deviceLocale : setting;
-  useLayoutEffect(() => void i18n.changeLanguage(locale), [locale]);
+  useLayoutEffect(() => setAppLocale(locale), [locale]);
 }
