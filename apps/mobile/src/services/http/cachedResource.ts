@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { queryOptions, useQuery } from "@tanstack/react-query";
 import type { z } from "zod";
 import { queryClient } from "../queryClient";
@@ -18,7 +19,7 @@ interface CachedResourceOptions<Data> {
 interface CachedResource<Data> {
   /** Returns the last good copy without requesting a new one. */
   useCachedData: () => Data | undefined;
-  /** Returns the last good copy, and requests a new one when it is stale. */
+  /** Returns the last good copy, and replaces a stale one while the screen has the focus. */
   useResource: () => {
     data: Data | undefined;
     error: Error | null;
@@ -48,7 +49,7 @@ export function createCachedResource<Data>({
   return {
     useCachedData: store.useValue,
     useResource() {
-      const { error, refetch } = useQuery(options);
+      const { error, refetch } = useQuery({ ...options, enabled: useIsFocused() });
       return { data: store.useValue(), error: useRequestError(error), refetch };
     },
     prefetch: () => queryClient.prefetchQuery(options),

@@ -3,8 +3,8 @@ import * as SecureStore from "expo-secure-store";
 import { launchApp, pressButton, pressControl, readRawStorage } from "../../../../test/appDriver";
 import { fillTravellerStep } from "../../../../test/userActions";
 
-async function openMore(options) {
-  await launchApp(options);
+async function openMore() {
+  await launchApp();
   await fireEventAsync.press(screen.getByText("More"));
 }
 
@@ -53,8 +53,7 @@ it.each([
 it("erases every record and the encryption key after confirmation", async () => {
   await launchApp();
   await fillTravellerStep();
-  // Online, the app downloads the public rates and tariffs again at once.
-  await openMore({ isOnline: false });
+  await openMore();
 
   await pressButton("Erase all data on this device");
   await pressButton("Erase everything");
